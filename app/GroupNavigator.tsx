@@ -1,0 +1,82 @@
+import { useEffect, useMemo, useState } from 'react'
+import type { ComponentType, ReactElement } from 'react'
+
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+
+import { colors } from '@/constants/theme'
+import { deviceNotifications } from '@/lib/device/notifications'
+import { navigation, openLink, setLinks } from '@/lib/navigation'
+import type { LinkConfig, Routes, ScreenName } from '@/lib/navigation'
+
+import { deferred } from './deferred'
+
+/** What one kind of account sees: a root, usually tabs, and the screens that stack on it. */
+export type Group = {
+  name: string
+  Root: ComponentType
+  tabPaths?: Record<string, string>
+  routes: Routes
+}
+
+const Stack = createNativeStackNavigator()
+
+const theme = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.slate,
+    text: colors.slate,
+    background: colors.white,
+    border: colors.hairline
+  }
+}
+
+const stackOptions = {
+  headerTitleAlign: 'center',
+  headerBackButtonDisplayMode: 'minimal',
+  headerTintColor: colors.slate
+} as const
+
+function linksOf({ tabPaths, routes }: Group): LinkConfig {
+  const paths = Object.entries(routes).map(([name, { path }]) => [name, path])
+  return {
+    path: 'app',
+    initialRouteName: 'Tabs',
+    screens: { Tabs: tabPaths ? { screens: tabPaths } : '', ...Object.fromEntries(paths) }
+  }
+}
+
+export function GroupNavigator({ group }: { group: Group }): ReactElement {
+  const [isReady, setReady] = useState(false)
+  const linking = useMemo(() => ({ prefixes: ['concierge://'], config: linksOf(group) }), [group])
+  useEffect(() => {
+    if (!isReady) return
+    setLinks(linking.config)
+    return deviceNotifications.onTap(openLink)
+  }, [isReady, linking])
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      linking={linking}
+      onReady={() => setReady(true)}>
+      <Stack.Navigator screenOptions={stackOptions}>
+        <Stack.Screen
+          name="Tabs"
+          component={group.Root}
+          options={{ headerShown: false, title: 'Concierge' }}
+        />
+        {Object.entries(group.routes).map(([name, { title }]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={deferred(`${name as Exclude<ScreenName, 'Tabs'>}Screen`)}
+            options={{ title }}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  )
+}

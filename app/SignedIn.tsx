@@ -1,0 +1,49 @@
+import { useState } from 'react'
+import type { ReactElement } from 'react'
+
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client'
+
+import { CallOverlay } from '@/components/calls/CallOverlay'
+import type { User } from '@/domain/contracts/auth'
+import { useOutboxDelivery } from '@/hooks/outbox'
+import { useRealtime } from '@/hooks/realtime'
+import { persistenceFor, queryClient } from '@/lib/cache'
+import type { Account } from '@/lib/session'
+
+import { pendingGroup } from './auth/group'
+import { deferred } from './deferred'
+import { GroupNavigator } from './GroupNavigator'
+import type { Group } from './GroupNavigator'
+import { residentGroup } from './resident/group'
+import { staffGroup } from './staff/group'
+
+const UnattendedGate = deferred('UnattendedGateScreen')
+const gateGroup: Group = { name: 'gate', Root: UnattendedGate, routes: {} }
+
+const groupOf = ({ status, role }: User): Group =>
+  status === 'pending' ? pendingGroup : role === 'staff' ? staffGroup : residentGroup
+
+function Person({ user }: { user: User }): ReactElement {
+  useRealtime()
+  useOutboxDelivery()
+  const group = groupOf(user)
+  return (
+    <>
+      <GroupNavigator key={group.name} group={group} />
+      <CallOverlay />
+    </>
+  )
+}
+
+export function SignedIn({ account }: { account: Account }): ReactElement {
+  const [persistence] = useState(() => persistenceFor(account))
+  return (
+    <PersistQueryClientProvider client={queryClient} persistOptions={persistence}>
+      {account.user.role === 'gate' ? (
+        <GroupNavigator group={gateGroup} />
+      ) : (
+        <Person user={account.user} />
+      )}
+    </PersistQueryClientProvider>
+  )
+}

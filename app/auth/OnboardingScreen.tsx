@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react'
+
+import { Welcome } from '@/components/auth/Welcome'
+import { Button } from '@/components/common/Button'
+import { FormChips, FormField } from '@/components/common/FormField'
+import { Notice } from '@/components/common/Notice'
+import { Screen } from '@/components/common/Screen'
+import { PendingAccountActions } from '@/components/household/PendingAccountActions'
+import { onboardingInput } from '@/domain/contracts/auth'
+import { useSubmit } from '@/hooks/forms'
+import { askToJoin, useAccount } from '@/hooks/session'
+
+const roles = [
+  { value: 'resident', label: 'Resident (owner)' },
+  { value: 'tenant', label: 'Tenant' }
+]
+
+export function OnboardingScreen(): ReactElement {
+  const { user, building } = useAccount()
+  const form = useSubmit({
+    schema: onboardingInput,
+    defaults: { name: user.name, unitNumber: '' },
+    send: askToJoin
+  })
+  return (
+    <Screen
+      problem={form.problem}
+      footer={
+        <Button label="Ask to join" busyLabel="Sending…" busy={form.busy} onPress={form.submit} />
+      }>
+      <Welcome
+        title="Tell us who you are"
+        detail={`The front desk at ${building.name} will link you to your unit.`}
+      />
+      {user.name ? (
+        <Notice message="Your account is not linked to a unit. Check the number and ask again." />
+      ) : null}
+      <FormField
+        form={form}
+        name="name"
+        label="Your name"
+        icon="person-outline"
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <FormField
+        form={form}
+        name="unitNumber"
+        label="Unit number"
+        icon="home-outline"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <FormChips form={form} name="role" label="You are a" options={roles} />
+      <PendingAccountActions />
+    </Screen>
+  )
+}

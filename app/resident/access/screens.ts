@@ -1,0 +1,3 @@
+export { Unbuilt as NewPassScreen } from '@/components/unbuilt'
+export { Unbuilt as IssueKeycardScreen } from '@/components/unbuilt'
+export { Unbuilt as AccessScreen } from '@/components/unbuilt'

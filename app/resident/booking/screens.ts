@@ -1,0 +1,7 @@
+export { Unbuilt as AmenitiesScreen } from '@/components/unbuilt'
+export { Unbuilt as AmenityScreen } from '@/components/unbuilt'
+export { Unbuilt as ServicesScreen } from '@/components/unbuilt'
+export { Unbuilt as ServiceScreen } from '@/components/unbuilt'
+export { Unbuilt as MoveReservationScreen } from '@/components/unbuilt'
+export { Unbuilt as MoveRequestScreen } from '@/components/unbuilt'
+export { Unbuilt as BookScreen } from '@/components/unbuilt'

@@ -1,0 +1,1 @@
+export { Unbuilt as CommunityScreen } from '@/components/unbuilt'

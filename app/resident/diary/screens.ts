@@ -1,0 +1,2 @@
+export { DiaryItemScreen } from './DiaryItemScreen'
+export { NotificationsScreen } from './NotificationsScreen'

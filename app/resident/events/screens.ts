@@ -1,0 +1,1 @@
+export { Unbuilt as EventsScreen } from '@/components/unbuilt'

@@ -1,0 +1,1 @@
+export { Unbuilt as MessagesScreen } from '@/components/unbuilt'

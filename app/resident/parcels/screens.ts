@@ -1,0 +1,2 @@
+export { ExpectParcelScreen } from './ExpectParcelScreen'
+export { ParcelsScreen } from './ParcelsScreen'

@@ -1,0 +1,1 @@
+export { Unbuilt as ProfileScreen } from '@/components/unbuilt'

@@ -1,0 +1,1 @@
+export { Unbuilt as CallCarScreen } from '@/components/unbuilt'

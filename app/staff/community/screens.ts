@@ -1,0 +1,5 @@
+export { Unbuilt as ComposeUpdateScreen } from '@/components/unbuilt'
+export { Unbuilt as ComposePollScreen } from '@/components/unbuilt'
+export { Unbuilt as DeskEventsScreen } from '@/components/unbuilt'
+export { Unbuilt as ReportedPostsScreen } from '@/components/unbuilt'
+export { Unbuilt as DeskCommunityScreen } from '@/components/unbuilt'

@@ -1,0 +1,1 @@
+export { Unbuilt as ManageVenuesScreen } from '@/components/unbuilt'

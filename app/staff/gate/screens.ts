@@ -1,0 +1,5 @@
+export { Unbuilt as AccessLogScreen } from '@/components/unbuilt'
+export { Unbuilt as GateDevicesScreen } from '@/components/unbuilt'
+export { Unbuilt as ManageDoorsScreen } from '@/components/unbuilt'
+export { Unbuilt as GateScreen } from '@/components/unbuilt'
+export { Unbuilt as UnattendedGateScreen } from '@/components/unbuilt'

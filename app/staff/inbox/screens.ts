@@ -1,0 +1,1 @@
+export { Unbuilt as InboxScreen } from '@/components/unbuilt'

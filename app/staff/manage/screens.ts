@@ -1,0 +1,1 @@
+export { Unbuilt as ManageScreen } from '@/components/unbuilt'

@@ -1,0 +1,1 @@
+export { Unbuilt as DeskParcelsScreen } from '@/components/unbuilt'

@@ -1,0 +1,1 @@
+export { Unbuilt as PendingUsersScreen } from '@/components/unbuilt'

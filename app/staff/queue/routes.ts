@@ -1,0 +1,3 @@
+import type { Routes } from '@/lib/navigation'
+
+export const queueRoutes: Routes = {}

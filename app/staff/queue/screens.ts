@@ -1,0 +1,1 @@
+export { Unbuilt as QueueScreen } from '@/components/unbuilt'

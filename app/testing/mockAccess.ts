@@ -1,0 +1,2 @@
+// Jest stand-ins for the device modules that Access needs.
+export {}

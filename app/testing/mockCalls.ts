@@ -1,0 +1,2 @@
+// Jest stand-ins for the device modules that calls need.
+export {}

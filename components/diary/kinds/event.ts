@@ -1,0 +1,4 @@
+import { unbuiltPresenter } from '@/components/unbuilt'
+
+export const eventPresenter = unbuiltPresenter
+export const invitePresenter = unbuiltPresenter

@@ -1,0 +1,3 @@
+import { unbuiltPresenter } from '@/components/unbuilt'
+
+export const orderPresenter = unbuiltPresenter

@@ -1,0 +1,3 @@
+import { unbuiltOffer } from '@/components/unbuilt'
+
+export const eventOffer = unbuiltOffer

@@ -1,0 +1,3 @@
+import { goToTab } from '@/lib/navigation'
+
+export const useQuickDoor = (): (() => unknown) => () => goToTab('Access')

@@ -1,0 +1,3 @@
+import { go } from '@/lib/navigation'
+
+export const useQuickCar = (): (() => unknown) => () => go('CallCar')

@@ -1,0 +1,314 @@
+CREATE TABLE "session_tokens" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"session_id" uuid NOT NULL,
+	"access_hash" text NOT NULL,
+	"access_expires_at" timestamp with time zone NOT NULL,
+	"refresh_hash" text NOT NULL,
+	"parent_id" uuid,
+	"spent_at" timestamp with time zone,
+	CONSTRAINT "session_tokens_accessHash_unique" UNIQUE("access_hash"),
+	CONSTRAINT "session_tokens_refreshHash_unique" UNIQUE("refresh_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"target" text PRIMARY KEY NOT NULL,
+	"code_hash" text,
+	"expires_at" timestamp with time zone NOT NULL,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"locked_until" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "building" (
+	"id" integer PRIMARY KEY DEFAULT 1 NOT NULL,
+	"name" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"currency" text NOT NULL,
+	"locale" text NOT NULL,
+	"phone_country" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"desk_phone" text NOT NULL,
+	"is_demo" boolean NOT NULL,
+	"secret" text NOT NULL,
+	CONSTRAINT "one_building" CHECK ("building"."id" = 1)
+);
+--> statement-breakpoint
+CREATE TABLE "units" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" text NOT NULL,
+	"floor" integer NOT NULL,
+	"active" boolean DEFAULT true NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "diary_changes" (
+	"item_id" uuid PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"previous_start" timestamp with time zone NOT NULL,
+	"reason" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "recommendations" (
+	"user_id" uuid NOT NULL,
+	"ref_type" text NOT NULL,
+	"ref_id" uuid NOT NULL,
+	"score" double precision DEFAULT 0 NOT NULL,
+	"history" jsonb,
+	"dismissed" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "recommendations_user_id_ref_id_pk" PRIMARY KEY("user_id","ref_id")
+);
+--> statement-breakpoint
+CREATE TABLE "devices" (
+	"device_token" text PRIMARY KEY NOT NULL,
+	"platform" text NOT NULL,
+	"session_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"link" text NOT NULL,
+	"read" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "parcel_photos" (
+	"parcel_id" uuid PRIMARY KEY NOT NULL,
+	"media_type" text NOT NULL,
+	"content" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "parcels" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"household_id" uuid NOT NULL,
+	"carrier" text NOT NULL,
+	"addressee" text DEFAULT '' NOT NULL,
+	"instructions" text DEFAULT '' NOT NULL,
+	"shelf" text DEFAULT '' NOT NULL,
+	"status" text NOT NULL,
+	"handling" text DEFAULT 'none' NOT NULL,
+	"handling_status" text,
+	"expected_on" date,
+	"start" timestamp with time zone NOT NULL,
+	"end" timestamp with time zone,
+	"collected_at" timestamp with time zone,
+	"collected_by" text,
+	"has_photo" boolean DEFAULT false NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "charges" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"household_id" uuid NOT NULL,
+	"user_id" uuid,
+	"description" text NOT NULL,
+	"amount" integer NOT NULL,
+	"reference" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "charges_reference_unique" UNIQUE("reference")
+);
+--> statement-breakpoint
+CREATE TABLE "household_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"household_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"name" text NOT NULL,
+	"details" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"birth_year" integer,
+	"user_id" uuid,
+	"may_issue_keycards" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "households" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"unit_id" uuid NOT NULL,
+	"lives_elsewhere" boolean DEFAULT false NOT NULL,
+	"started_at" timestamp with time zone NOT NULL,
+	"ended_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"auth_subject" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"role" text NOT NULL,
+	"status" text NOT NULL,
+	"name" text DEFAULT '' NOT NULL,
+	"email" text,
+	"phone" text,
+	"household_id" uuid,
+	"requested_unit" text,
+	"dietary_tags" text[] DEFAULT '{}' NOT NULL,
+	"permissions" text[] DEFAULT '{}' NOT NULL,
+	"muted_topics" text[] DEFAULT '{}' NOT NULL,
+	"in_directory" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "users_phone_unique" UNIQUE("phone")
+);
+--> statement-breakpoint
+CREATE TABLE "idempotency_keys" (
+	"user_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"request_hash" text NOT NULL,
+	"result" json,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "idempotency_keys_user_id_key_pk" PRIMARY KEY("user_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "jobs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"payload" jsonb NOT NULL,
+	"run_at" timestamp with time zone NOT NULL,
+	"attempts" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"resets_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "assignments" (
+	"task_id" uuid PRIMARY KEY NOT NULL,
+	"assignee_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "series" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"service_id" uuid NOT NULL,
+	"freq" text NOT NULL,
+	"until" date NOT NULL,
+	"first_start" timestamp with time zone NOT NULL,
+	"skipped" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"renewed" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "service_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"service_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"household_id" uuid NOT NULL,
+	"start" timestamp with time zone NOT NULL,
+	"end" timestamp with time zone NOT NULL,
+	"price" integer NOT NULL,
+	"notes" text DEFAULT '' NOT NULL,
+	"entry_id" uuid,
+	"series_id" uuid,
+	"status" text NOT NULL,
+	"restores_to" text,
+	"staff_reason" text,
+	"remind_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "services" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"icon" text NOT NULL,
+	"duration_min" integer NOT NULL,
+	"price" integer NOT NULL,
+	"open_hour" integer NOT NULL,
+	"close_hour" integer NOT NULL,
+	"jobs_per_slot" integer NOT NULL,
+	"for_kind" text,
+	"for_species" text,
+	"active" boolean DEFAULT true NOT NULL,
+	"version" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "amenities" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"icon" text NOT NULL,
+	"type" text NOT NULL,
+	"capacity" integer NOT NULL,
+	"open_hour" integer NOT NULL,
+	"close_hour" integer NOT NULL,
+	"slot_min" integer NOT NULL,
+	"catering" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"version" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reservations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"amenity_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"household_id" uuid NOT NULL,
+	"start" timestamp with time zone NOT NULL,
+	"end" timestamp with time zone NOT NULL,
+	"seats" integer[] DEFAULT '{}' NOT NULL,
+	"catering_items" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"notes" text DEFAULT '' NOT NULL,
+	"status" text NOT NULL,
+	"hold_until" timestamp with time zone,
+	"restorable" boolean DEFAULT false NOT NULL,
+	"staff_reason" text,
+	"remind_at" timestamp with time zone,
+	"catering_due" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "session_tokens" ADD CONSTRAINT "session_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "diary_changes" ADD CONSTRAINT "diary_changes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recommendations" ADD CONSTRAINT "recommendations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "parcel_photos" ADD CONSTRAINT "parcel_photos_parcel_id_parcels_id_fk" FOREIGN KEY ("parcel_id") REFERENCES "public"."parcels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "parcels" ADD CONSTRAINT "parcels_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "charges" ADD CONSTRAINT "charges_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "charges" ADD CONSTRAINT "charges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "household_entries" ADD CONSTRAINT "household_entries_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "household_entries" ADD CONSTRAINT "household_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "households" ADD CONSTRAINT "households_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assignments" ADD CONSTRAINT "assignments_assignee_id_users_id_fk" FOREIGN KEY ("assignee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "series" ADD CONSTRAINT "series_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "series" ADD CONSTRAINT "series_service_id_services_id_fk" FOREIGN KEY ("service_id") REFERENCES "public"."services"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_service_id_services_id_fk" FOREIGN KEY ("service_id") REFERENCES "public"."services"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_entry_id_household_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."household_entries"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_series_id_series_id_fk" FOREIGN KEY ("series_id") REFERENCES "public"."series"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reservations" ADD CONSTRAINT "reservations_amenity_id_amenities_id_fk" FOREIGN KEY ("amenity_id") REFERENCES "public"."amenities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reservations" ADD CONSTRAINT "reservations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reservations" ADD CONSTRAINT "reservations_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "session_tokens_session_id_index" ON "session_tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "units_number" ON "units" USING btree (lower("number"));--> statement-breakpoint
+CREATE INDEX "diary_changes_user_id_index" ON "diary_changes" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "devices_session_id_index" ON "devices" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "notifications_user_id_created_at_index" ON "notifications" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE not "notifications"."read";--> statement-breakpoint
+CREATE INDEX "parcels_household_id_start_index" ON "parcels" USING btree ("household_id","start");--> statement-breakpoint
+CREATE INDEX "parcels_open" ON "parcels" USING btree ("household_id") WHERE "parcels"."status" in ('expected', 'at_desk');--> statement-breakpoint
+CREATE INDEX "charges_household_id_created_at_index" ON "charges" USING btree ("household_id","created_at");--> statement-breakpoint
+CREATE INDEX "household_entries_household_id_index" ON "household_entries" USING btree ("household_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "households_current" ON "households" USING btree ("unit_id","lives_elsewhere") WHERE "households"."ended_at" is null;--> statement-breakpoint
+CREATE INDEX "users_household_id_index" ON "users" USING btree ("household_id");--> statement-breakpoint
+CREATE INDEX "jobs_run_at_index" ON "jobs" USING btree ("run_at");--> statement-breakpoint
+CREATE INDEX "service_requests_user_id_end_index" ON "service_requests" USING btree ("user_id","end");--> statement-breakpoint
+CREATE INDEX "service_requests_service_id_start_index" ON "service_requests" USING btree ("service_id","start");--> statement-breakpoint
+CREATE INDEX "service_requests_series_id_index" ON "service_requests" USING btree ("series_id") WHERE "service_requests"."series_id" is not null;--> statement-breakpoint
+CREATE INDEX "service_requests_entry_id_index" ON "service_requests" USING btree ("entry_id") WHERE "service_requests"."entry_id" is not null;--> statement-breakpoint
+CREATE INDEX "service_requests_remind_at_index" ON "service_requests" USING btree ("remind_at") WHERE "service_requests"."remind_at" is not null;--> statement-breakpoint
+CREATE INDEX "service_requests_open_by_user" ON "service_requests" USING btree ("user_id") WHERE "service_requests"."status" in ('requested', 'confirmed', 'in_progress');--> statement-breakpoint
+CREATE INDEX "service_requests_open_by_start" ON "service_requests" USING btree ("start") WHERE "service_requests"."status" in ('requested', 'confirmed', 'in_progress');--> statement-breakpoint
+CREATE INDEX "reservations_user_id_end_index" ON "reservations" USING btree ("user_id","end");--> statement-breakpoint
+CREATE INDEX "reservations_amenity_id_start_index" ON "reservations" USING btree ("amenity_id","start");--> statement-breakpoint
+CREATE INDEX "reservations_held" ON "reservations" USING btree ("amenity_id") WHERE "reservations"."status" = 'held';--> statement-breakpoint
+CREATE INDEX "reservations_remind_at_index" ON "reservations" USING btree ("remind_at") WHERE "reservations"."remind_at" is not null;--> statement-breakpoint
+CREATE INDEX "reservations_catering_due" ON "reservations" USING btree ("end") WHERE "reservations"."catering_due";

@@ -1,0 +1,3 @@
+import type { Contract } from './route'
+
+export const transitContract = {} satisfies Contract

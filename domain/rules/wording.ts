@@ -1,0 +1,66 @@
+import { wallClock, weekdayNames, weekdayOf } from './time'
+import type { Instant, PlainDate } from './time'
+
+export type Place = { timeZone: string; locale: string }
+
+const monthNames = [
+  'January',
+  'February',
+  'March',
+  'April',
+  'May',
+  'June',
+  'July',
+  'August',
+  'September',
+  'October',
+  'November',
+  'December'
+]
+
+const clockFormats = new Map<string, Intl.DateTimeFormat>()
+
+/** "7:00 PM", for a minute counted from midnight. */
+export function formatMinute(minute: number, locale: string): string {
+  const format =
+    clockFormats.get(locale) ??
+    new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' })
+  clockFormats.set(locale, format)
+  return format.format(minute * 60_000).replace(/\s/g, ' ')
+}
+
+export const formatTime = (instant: Instant, place: Place): string =>
+  formatMinute(wallClock(instant, place.timeZone).minute, place.locale)
+
+export const weekdayName = (date: PlainDate): string => weekdayNames[weekdayOf(date)] ?? ''
+export const monthName = (date: PlainDate): string => monthNames[Number(date.slice(5, 7)) - 1] ?? ''
+export const dayOfMonth = (date: PlainDate): number => Number(date.slice(8))
+
+/** "Wednesday 6 January" */
+export const formatLongDate = (date: PlainDate): string =>
+  `${weekdayName(date)} ${dayOfMonth(date)} ${monthName(date)}`
+
+/** "Wed 6 Jan" */
+export const formatShortDate = (date: PlainDate): string =>
+  `${weekdayName(date).slice(0, 3)} ${dayOfMonth(date)} ${monthName(date).slice(0, 3)}`
+
+/** "Wed 6 Jan, 7:00 PM" */
+export const formatMoment = (instant: Instant, place: Place): string =>
+  `${formatShortDate(wallClock(instant, place.timeZone).date)}, ${formatTime(instant, place)}`
+
+export const partOfDay = (minute: number): string =>
+  minute < 12 * 60 ? 'morning' : minute < 17 * 60 ? 'afternoon' : 'evening'
+
+export const countOf = (count: number, noun: string): string =>
+  `${count} ${noun}${count === 1 ? '' : 's'}`
+
+/** "in_progress" becomes "In progress". */
+export const sentenceCase = (code: string): string =>
+  code.charAt(0).toUpperCase() + code.slice(1).replaceAll('_', ' ')
+
+export const formatSeats = (seats: number[]): string =>
+  seats.length === 0 ? '' : `${seats.length === 1 ? 'Seat' : 'Seats'} ${seats.join(', ')}`
+
+/** Joins the parts that are present with a middle dot. */
+export const joinParts = (...parts: (string | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ')

@@ -1,0 +1,73 @@
+import { fileURLToPath } from 'node:url'
+
+import { test as base, expect } from '@playwright/test'
+
+import { startSession } from '@/server/features/auth/service'
+import { startTestServer } from '@/server/testing/server'
+
+export { expect }
+export { ny } from '@/server/testing/clock'
+
+const webFolder = fileURLToPath(new URL('../../dist/web', import.meta.url))
+
+export const test = base.extend({
+  /** Replaces some of the server's ports: `test.use({ ports: { … } })`. */
+  ports: [{}, { option: true }],
+
+  server: async ({ ports }, use) => {
+    const server = await startTestServer({ webFolder, ports })
+    await use(server)
+    await server.close()
+  },
+
+  /** `phones.open('resident', '/parcels')` gives a page in a private window, signed in unless the name is null. */
+  phones: async ({ browser, server }, use) => {
+    const contexts = []
+    const crashes = []
+
+    async function open(name: string | null, path = '/', options = {}) {
+      const localStorage = []
+      if (name) {
+        const { user } = await server.as(name)
+        const { accessToken, refreshToken, ...account } = await server.inTransaction((ctx) =>
+          startSession(ctx, user.id)
+        )
+        localStorage.push(
+          { name: 'tokens', value: JSON.stringify({ accessToken, refreshToken }) },
+          { name: 'account', value: JSON.stringify(account) }
+        )
+      }
+      const context = await browser.newContext({
+        baseURL: server.origin,
+        storageState: { cookies: [], origins: [{ origin: server.origin, localStorage }] },
+        ...options
+      })
+      contexts.push(context)
+      await context.clock.install({ time: server.clock.now() })
+      const page = await context.newPage()
+      page.on('pageerror', (error) => crashes.push(error.stack))
+      await page.goto(`/app${path}`)
+      return page
+    }
+
+    /** Moves the server's clock and every phone's, and does the server's due work. */
+    async function travelTo(instant: string) {
+      const ahead = Date.parse(instant) - Date.parse(server.clock.now())
+      server.clock.set(instant)
+      await server.work()
+      for (const context of contexts) await context.clock.fastForward(ahead)
+    }
+
+    await use({ open, travelTo })
+    for (const context of contexts) await context.close()
+    expect(crashes).toEqual([])
+  }
+})
+
+/** The visible button whose name is this text, or matches this pattern. */
+export const button = (scope, name: string | RegExp) =>
+  scope.getByRole('button', { name, exact: true })
+
+/** Visible text; screens under the top one keep theirs in the page. */
+export const text = (scope, content: string | RegExp) =>
+  scope.getByText(content).filter({ visible: true })

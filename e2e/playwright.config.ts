@@ -1,0 +1,21 @@
+import { defineConfig } from '@playwright/test'
+
+import { browserOptions, phone } from './harness/browser'
+
+export default defineConfig({
+  testDir: '.',
+  outputDir: '../test-results',
+  tsconfig: '../server/tsconfig.json',
+  globalSetup: '../server/testing/globalSetup.ts',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    ...phone,
+    actionTimeout: 15_000,
+    launchOptions: browserOptions,
+    screenshot: 'only-on-failure'
+  }
+})

@@ -1,0 +1,3 @@
+export { sendCode, withCode } from './codes'
+export { parseContact } from './contact'
+export { endSessions, startSession } from './sessions'

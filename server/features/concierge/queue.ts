@@ -1,0 +1,3 @@
+import { unbuiltQueue } from '@/server/features/unbuilt'
+
+export const conciergeQueue = unbuiltQueue

@@ -1,0 +1,3 @@
+import { unbuiltSuggestions } from '@/server/features/unbuilt'
+
+export const dishSuggestions = unbuiltSuggestions('dish')

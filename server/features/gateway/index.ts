@@ -1,0 +1,3 @@
+import type { Feature } from '@/server/core/feature'
+
+export const gatewayFeature: Feature = { routes: [] }

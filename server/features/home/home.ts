@@ -1,0 +1,80 @@
+import { sql } from 'drizzle-orm'
+
+import { diaryChanges, recommendations } from '@/db/schema/home'
+import { notifications } from '@/db/schema/notifications'
+import { householdEntries } from '@/db/schema/people'
+import { jsonRows, only, prepared } from '@/db/sql'
+import type { DiaryItem, DiaryKind, Home } from '@/domain/contracts/home'
+import { byStart } from '@/domain/rules/diary'
+import { dateIn, instantAt } from '@/domain/rules/time'
+import type { HouseholdContext } from '@/server/core/context'
+import { viewer } from '@/server/features/diary/service'
+
+import { diarySources, suggestionSources } from './sources'
+import { suggest } from './suggest'
+import type { Profile } from './suggest'
+
+type Row = Omit<Profile, 'items'> & {
+  listings: DiaryItem[][]
+  changed: { kind: DiaryKind; id: string }[]
+  unread: number
+}
+
+// One statement gives one snapshot and one round trip, however many kinds there are.
+const readEverything = prepared<Row>(sql`select
+  json_build_array(${sql.join(
+    Object.values(diarySources).map((source) => source.listing),
+    sql`, `
+  )}) as listings,
+  json_build_array(${sql.join(
+    suggestionSources.map((source) => sql`(${source.stamp})::text`),
+    sql`, `
+  )}) as stamps,
+  ${jsonRows({ kind: diaryChanges.kind, id: diaryChanges.itemId }, sql`from ${diaryChanges} where ${diaryChanges.userId} = ${viewer.userId}`)} as changed,
+  ${jsonRows(
+    {
+      refId: recommendations.refId,
+      history: recommendations.history,
+      dismissed: recommendations.dismissed
+    },
+    sql`from ${recommendations} where ${recommendations.userId} = ${viewer.userId}`
+  )} as scores,
+  ${jsonRows(
+    {
+      id: householdEntries.id,
+      kind: householdEntries.kind,
+      name: householdEntries.name,
+      species: sql`${householdEntries.details} ->> 'species'`
+    },
+    sql`from ${householdEntries} where ${householdEntries.householdId} = ${viewer.householdId} and ${householdEntries.kind} in ('pet', 'vehicle')`
+  )} as things,
+  (select count(*)::int from ${notifications} where ${notifications.userId} = ${viewer.userId} and not ${notifications.read}) as unread`)
+
+export async function readHome(ctx: HouseholdContext): Promise<Home> {
+  const { now, actor } = ctx
+  const { timeZone } = ctx.building
+  const dayStart = instantAt(dateIn(now, timeZone), 0, timeZone)
+  const { listings, changed, unread, ...profile } = only(
+    await readEverything(ctx.db, {
+      userId: actor.id,
+      householdId: actor.householdId,
+      now,
+      dayStart
+    })
+  )
+
+  const items = listings.flat()
+  // What staff cancelled stays until it has been seen.
+  for (const { kind, id } of changed) {
+    if (!items.some((item) => item.id === id)) items.push(await diarySources[kind].read(ctx, id))
+  }
+  items.sort(byStart)
+
+  return {
+    now,
+    timeZone,
+    items,
+    unreadNotifications: unread,
+    recommendations: actor.livesHere ? await suggest(ctx, { ...profile, items }) : []
+  }
+}
