@@ -32,6 +32,7 @@ export type AppOptions = {
   logLevel: string
   webFolder?: string
   publicUrl?: string
+  turn?: Runtime['turn']
   /** The addresses of the proxies whose X-Forwarded headers are believed. */
   trustProxy?: string
 }
@@ -39,7 +40,7 @@ export type AppOptions = {
 export async function buildApp(
   options: AppOptions
 ): Promise<{ app: FastifyInstance; runtime: Runtime }> {
-  const { database, ports, publicUrl } = options
+  const { database, ports, publicUrl, turn } = options
   const app = Fastify({
     logger: { level: options.logLevel, serializers: { err: loggableError } },
     // Request lines would hold socket tokens and positions.
@@ -53,6 +54,7 @@ export async function buildApp(
     database,
     ports,
     publicUrl,
+    turn,
     building: settings,
     secret,
     features,

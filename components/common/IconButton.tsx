@@ -34,6 +34,8 @@ type Props = {
   count?: number
   filled?: boolean
   quiet?: boolean
+  /** Draws the icon at the target's right edge, to line up with the screen's margin. */
+  flush?: boolean
   disabled?: boolean
 }
 
@@ -44,6 +46,7 @@ export function IconButton({
   count = 0,
   filled,
   quiet,
+  flush,
   disabled
 }: Props): ReactElement {
   const { press } = usePress(onPress)
@@ -52,7 +55,7 @@ export function IconButton({
       aria-label={count > 0 ? `${label}, ${count} new` : label}
       onPress={press}
       disabled={disabled}
-      className={`h-11 w-11 items-center justify-center rounded-full ${filled ? 'bg-hairline' : ''} ${disabled ? 'opacity-40' : ''}`}>
+      className={`h-11 w-11 justify-center rounded-full ${flush ? 'items-end' : 'items-center'} ${filled ? 'bg-hairline' : ''} ${disabled ? 'opacity-40' : ''}`}>
       <View>
         <Icon name={icon} size={quiet || filled ? 20 : 24} color={quiet ? 'muted' : 'slate'} />
         <CountBadge count={count} />

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react'
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
 
+import { colors } from '@/constants/theme'
 import { haptics } from '@/lib/device/haptics'
 
 type Props = {
@@ -21,6 +22,7 @@ export function Swipeable({ itemId, renderActions, children }: Props): ReactElem
     <ReanimatedSwipeable
       ref={row}
       overshootRight={false}
+      childrenContainerStyle={{ backgroundColor: colors.white }}
       onSwipeableWillOpen={haptics.select}
       renderRightActions={(_progress, _translation, { close }) => renderActions(close)}>
       {children}

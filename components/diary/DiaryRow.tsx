@@ -119,7 +119,7 @@ export const DiaryRow = memo(function DiaryRow({
   const timeTone = dimmed ? 'muted' : 'slate'
 
   const row = (
-    <View className="flex-row items-center bg-white">
+    <View className="flex-row items-center">
       <Touch
         aria-label={about.sentence}
         accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
@@ -149,12 +149,15 @@ export const DiaryRow = memo(function DiaryRow({
         </View>
       </Touch>
       {actions.length > 0 && (
-        <IconButton
-          quiet
-          icon="ellipsis-horizontal"
-          label={`Actions for ${item.title}, ${about.when}`}
-          onPress={() => showMenu(item.title, about)}
-        />
+        <View className="-ml-3">
+          <IconButton
+            quiet
+            flush
+            icon="ellipsis-horizontal"
+            label={`Actions for ${item.title}, ${about.when}`}
+            onPress={() => showMenu(item.title, about)}
+          />
+        </View>
       )}
     </View>
   )

@@ -53,10 +53,7 @@ async function exportItem(item: DiaryItem, view: Viewpoint): Promise<void> {
   if (outcome !== 'denied') return
   const { open, directions } = systemSettings
   const message = `To add it yourself: ${item.title}, ${momentLabel(item.start, view)}. ${directions}`
-  if (
-    await confirm({ title: 'The app may not use your calendar', message, label: 'Open Settings' })
-  )
-    open?.()
+  if (await confirm({ title: 'Calendar access is off', message, label: 'Open Settings' })) open?.()
 }
 
 export const calendarAction = (item: DiaryItem, view: Viewpoint): DiaryAction => ({

@@ -63,3 +63,14 @@ export function arrangeDiary<Item extends Placeable>(
     later: under('later')
   }
 }
+
+/** Names an item's calendar entry. An invite and the booking that it becomes share their event's. */
+export const calendarKey = ({
+  kind,
+  id,
+  refId
+}: {
+  kind: string
+  id: string
+  refId: string | null
+}): string => ((kind === 'event' || kind === 'invite') && refId ? refId : id)

@@ -3,6 +3,7 @@ import { Platform } from 'react-native'
 import * as Calendar from 'expo-calendar/legacy'
 
 import type { DiaryItem } from '@/domain/contracts/home'
+import { calendarKey } from '@/domain/rules/diary'
 import { addMinutes, dateIn } from '@/domain/rules/time'
 import { accountStorage } from '@/lib/accountStorage'
 import { currentAccount } from '@/lib/session'
@@ -46,7 +47,7 @@ export async function addToCalendar(item: DiaryItem): Promise<'added' | 'saved' 
   const entry = { title: item.title, location: building.name, allDay, ...times }
 
   const storage = accountStorage(user.id)
-  const key = `calendar:${item.id}`
+  const key = `calendar:${calendarKey(item)}`
   const knownId = await storage.getItem(key)
   // The user may have deleted the entry since.
   const known = knownId && (await Calendar.getEventAsync(knownId).catch(() => null))

@@ -18,6 +18,8 @@ export type Runtime = {
   secret: string
   /** The address at which people reach this server, if the operator gave one. */
   publicUrl?: string
+  /** The operator's own TURN servers, and the secret that coturn shares with us. */
+  turn?: { urls: string[]; secret: string }
   features: Feature[]
   cache: LRUCache<string, Promise<unknown>>
   log: FastifyBaseLogger

@@ -1,5 +1,6 @@
 import { outlined } from '@/constants/icons'
 import type { ServiceRequest } from '@/domain/contracts/requests'
+import { sectionOf } from '@/domain/rules/diary'
 import { formatMoney } from '@/domain/rules/money'
 import { isUnstarted } from '@/domain/rules/requestStatus'
 import type { CancelScope } from '@/domain/rules/series'
@@ -84,7 +85,13 @@ function cancelActions(item: ServiceRequest): DiaryAction[] {
 export const requestPresenter: Presenter<ServiceRequest> = {
   icon: (item) => outlined(item.icon),
   detail,
-  tag: (item) => sentenceCase(item.status),
+  // A series that is only asked for would otherwise repeat the word down the whole of Later.
+  tag: (item, view) =>
+    item.series &&
+    item.status === 'requested' &&
+    sectionOf(item, view.now, view.timeZone) === 'later'
+      ? null
+      : sentenceCase(item.status),
   facts: (item, view) => [
     ['For', item.entryName],
     [

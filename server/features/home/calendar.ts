@@ -1,6 +1,7 @@
 import ical from 'ical-generator'
 
 import type { DiaryItem } from '@/domain/contracts/home'
+import { calendarKey } from '@/domain/rules/diary'
 import { dateIn } from '@/domain/rules/time'
 import type { Context } from '@/server/core/context'
 import type { FileAnswer } from '@/server/http/handlers'
@@ -10,7 +11,7 @@ export function calendarFile({ building, now }: Context, item: DiaryItem): FileA
   const allDay = item.timing === 'allDay'
   const calendar = ical({ prodId: { company: 'Residence Concierge', product: 'Diary' } })
   calendar.createEvent({
-    id: `${item.id}@residence-concierge`,
+    id: `${calendarKey(item)}@residence-concierge`,
     stamp: now,
     summary: item.title,
     location: building.name,
