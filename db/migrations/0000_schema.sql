@@ -261,6 +261,54 @@ CREATE TABLE "reservations" (
 	"catering_due" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "transit_calendar" (
+	"service_id" text PRIMARY KEY NOT NULL,
+	"weekdays" integer[] NOT NULL,
+	"first_date" date NOT NULL,
+	"last_date" date NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "transit_departures" (
+	"stop_id" text NOT NULL,
+	"hour" integer NOT NULL,
+	"seconds" integer[] NOT NULL,
+	"run_ids" integer[] NOT NULL,
+	"headsigns" text[] NOT NULL,
+	CONSTRAINT "transit_departures_stop_id_hour_pk" PRIMARY KEY("stop_id","hour")
+);
+--> statement-breakpoint
+CREATE TABLE "transit_exceptions" (
+	"service_id" text NOT NULL,
+	"date" date NOT NULL,
+	"is_running" boolean NOT NULL,
+	CONSTRAINT "transit_exceptions_service_id_date_pk" PRIMARY KEY("service_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "transit_feed" (
+	"id" integer PRIMARY KEY DEFAULT 1 NOT NULL,
+	"digest" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"first_date" date NOT NULL,
+	"last_date" date NOT NULL,
+	"last_second" integer NOT NULL,
+	CONSTRAINT "one_transit_feed" CHECK ("transit_feed"."id" = 1)
+);
+--> statement-breakpoint
+CREATE TABLE "transit_runs" (
+	"id" integer PRIMARY KEY NOT NULL,
+	"trip_id" text NOT NULL,
+	"service_id" text NOT NULL,
+	"route" text NOT NULL,
+	"headsign" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "transit_stops" (
+	"id" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "session_tokens" ADD CONSTRAINT "session_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "diary_changes" ADD CONSTRAINT "diary_changes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -311,4 +359,5 @@ CREATE INDEX "reservations_user_id_end_index" ON "reservations" USING btree ("us
 CREATE INDEX "reservations_amenity_id_start_index" ON "reservations" USING btree ("amenity_id","start");--> statement-breakpoint
 CREATE INDEX "reservations_held" ON "reservations" USING btree ("amenity_id") WHERE "reservations"."status" = 'held';--> statement-breakpoint
 CREATE INDEX "reservations_remind_at_index" ON "reservations" USING btree ("remind_at") WHERE "reservations"."remind_at" is not null;--> statement-breakpoint
-CREATE INDEX "reservations_catering_due" ON "reservations" USING btree ("end") WHERE "reservations"."catering_due";
+CREATE INDEX "reservations_catering_due" ON "reservations" USING btree ("end") WHERE "reservations"."catering_due";--> statement-breakpoint
+CREATE INDEX "transit_stops_lat_index" ON "transit_stops" USING btree ("lat");
