@@ -46,6 +46,52 @@ CREATE TABLE "units" (
 	"active" boolean DEFAULT true NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "menu_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"section" text NOT NULL,
+	"price" integer NOT NULL,
+	"contains" text[] DEFAULT '{}' NOT NULL,
+	"available" boolean DEFAULT true NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"household_id" uuid NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"venue_name" text NOT NULL,
+	"title" text NOT NULL,
+	"mode" text NOT NULL,
+	"for_time" timestamp with time zone NOT NULL,
+	"lines" jsonb NOT NULL,
+	"main_item_id" uuid NOT NULL,
+	"delivery_fee" integer NOT NULL,
+	"total" integer NOT NULL,
+	"notes" text DEFAULT '' NOT NULL,
+	"status" text NOT NULL,
+	"payment" text NOT NULL,
+	"pay_by" timestamp with time zone,
+	"charging_until" timestamp with time zone,
+	"unanswered_charges" integer DEFAULT 0 NOT NULL,
+	"cancel_reason" text
+);
+--> statement-breakpoint
+CREATE TABLE "venues" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"open_hour" integer NOT NULL,
+	"close_hour" integer NOT NULL,
+	"delivery_fee" integer NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"version" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "diary_changes" (
 	"item_id" uuid PRIMARY KEY NOT NULL,
 	"kind" text NOT NULL,
@@ -309,8 +355,27 @@ CREATE TABLE "transit_stops" (
 	"lng" double precision NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "valet_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"household_id" uuid NOT NULL,
+	"vehicle_entry_id" uuid,
+	"vehicle_name" text NOT NULL,
+	"plate" text DEFAULT '' NOT NULL,
+	"pickup_point" text NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"status" text NOT NULL,
+	"ready_at" timestamp with time zone,
+	"staff_reason" text
+);
+--> statement-breakpoint
 ALTER TABLE "session_tokens" ADD CONSTRAINT "session_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "menu_items" ADD CONSTRAINT "menu_items_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_main_item_id_menu_items_id_fk" FOREIGN KEY ("main_item_id") REFERENCES "public"."menu_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "diary_changes" ADD CONSTRAINT "diary_changes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recommendations" ADD CONSTRAINT "recommendations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -334,9 +399,17 @@ ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_series_id_series
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_amenity_id_amenities_id_fk" FOREIGN KEY ("amenity_id") REFERENCES "public"."amenities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reservations" ADD CONSTRAINT "reservations_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "valet_requests" ADD CONSTRAINT "valet_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "valet_requests" ADD CONSTRAINT "valet_requests_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "valet_requests" ADD CONSTRAINT "valet_requests_vehicle_entry_id_household_entries_id_fk" FOREIGN KEY ("vehicle_entry_id") REFERENCES "public"."household_entries"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "session_tokens_session_id_index" ON "session_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "units_number" ON "units" USING btree (lower("number"));--> statement-breakpoint
+CREATE INDEX "menu_items_venue_id_index" ON "menu_items" USING btree ("venue_id");--> statement-breakpoint
+CREATE INDEX "orders_user_id_for_time_index" ON "orders" USING btree ("user_id","for_time");--> statement-breakpoint
+CREATE INDEX "orders_for_time_index" ON "orders" USING btree ("for_time");--> statement-breakpoint
+CREATE INDEX "orders_pay_by_index" ON "orders" USING btree ("pay_by") WHERE "orders"."pay_by" is not null;--> statement-breakpoint
+CREATE INDEX "orders_open" ON "orders" USING btree ("user_id") WHERE "orders"."status" in ('placed', 'preparing', 'ready');--> statement-breakpoint
 CREATE INDEX "diary_changes_user_id_index" ON "diary_changes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "devices_session_id_index" ON "devices" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_index" ON "notifications" USING btree ("user_id","created_at");--> statement-breakpoint
@@ -360,4 +433,7 @@ CREATE INDEX "reservations_amenity_id_start_index" ON "reservations" USING btree
 CREATE INDEX "reservations_held" ON "reservations" USING btree ("amenity_id") WHERE "reservations"."status" = 'held';--> statement-breakpoint
 CREATE INDEX "reservations_remind_at_index" ON "reservations" USING btree ("remind_at") WHERE "reservations"."remind_at" is not null;--> statement-breakpoint
 CREATE INDEX "reservations_catering_due" ON "reservations" USING btree ("end") WHERE "reservations"."catering_due";--> statement-breakpoint
-CREATE INDEX "transit_stops_lat_index" ON "transit_stops" USING btree ("lat");
+CREATE INDEX "transit_stops_lat_index" ON "transit_stops" USING btree ("lat");--> statement-breakpoint
+CREATE INDEX "valet_requests_user_id_at_index" ON "valet_requests" USING btree ("user_id","at");--> statement-breakpoint
+CREATE INDEX "valet_requests_open" ON "valet_requests" USING btree ("user_id") WHERE "valet_requests"."status" in ('requested', 'retrieving', 'ready');--> statement-breakpoint
+CREATE UNIQUE INDEX "valet_requests_one_per_vehicle" ON "valet_requests" USING btree ("vehicle_entry_id") WHERE "valet_requests"."status" in ('requested', 'retrieving', 'ready');

@@ -1,2 +1,5 @@
-export { Unbuilt as OrderFoodScreen } from '@/components/unbuilt'
-export { Unbuilt as DiningScreen } from '@/components/unbuilt'
+export { DiningScreen } from './DiningScreen'
+export { MenuScreen } from './MenuScreen'
+export { OrderFoodScreen } from './OrderFoodScreen'
+export { OrdersScreen } from './OrdersScreen'
+export { PayOrderScreen } from './PayOrderScreen'

@@ -1,1 +1,1 @@
-export { Unbuilt as CallCarScreen } from '@/components/unbuilt'
+export { CallCarScreen } from './CallCarScreen'

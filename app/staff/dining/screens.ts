@@ -1,1 +1,4 @@
-export { Unbuilt as ManageVenuesScreen } from '@/components/unbuilt'
+export { EditDishScreen } from './EditDishScreen'
+export { EditVenueScreen } from './EditVenueScreen'
+export { ManageMenuScreen } from './ManageMenuScreen'
+export { ManageVenuesScreen } from './ManageVenuesScreen'

@@ -1,3 +1,9 @@
-import { unbuiltOffer } from '@/components/unbuilt'
+import { orderDish } from '@/hooks/dining'
 
-export const dishOffer = unbuiltOffer
+import type { Offer } from './offer'
+
+export const dishOffer: Offer = {
+  verb: 'Order',
+  accept: ({ refId }) => orderDish(refId),
+  open: ({ refId }) => void orderDish(refId)
+}

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react'
+
+import { Button } from '@/components/common/Button'
+import { FormChips, FormField } from '@/components/common/FormField'
+import { Unloaded } from '@/components/common/ReadState'
+import { Screen } from '@/components/common/Screen'
+import { FormAmount } from '@/components/dining/FormAmount'
+import { retireDish } from '@/components/dining/retire'
+import { dishInput } from '@/domain/contracts/venues'
+import type { Dish } from '@/domain/contracts/venues'
+import { ingredients } from '@/domain/rules/diet'
+import { sentenceCase } from '@/domain/rules/wording'
+import { useSubmit } from '@/hooks/forms'
+import { saveDish, setDishActive, useDish } from '@/hooks/venues'
+import { goBackTo } from '@/lib/navigation'
+import type { ScreenProps } from '@/lib/navigation'
+
+const ingredientOptions = ingredients.map((value) => ({ value, label: sentenceCase(value) }))
+
+function DishForm({ venueId, dish }: { venueId: string; dish?: Dish }): ReactElement {
+  const form = useSubmit({
+    schema: dishInput,
+    defaults: dish ?? { name: '', description: '', section: '', contains: [] },
+    send: (values) => saveDish(venueId, dish?.id, values),
+    onDone: () => goBackTo('ManageMenu', { id: venueId })
+  })
+  return (
+    <Screen
+      problem={form.problem}
+      footer={<Button label="Save" busyLabel="Saving…" busy={form.busy} onPress={form.submit} />}>
+      <FormField form={form} name="name" label="Name" />
+      <FormField form={form} name="description" label="Description (optional)" />
+      <FormField
+        form={form}
+        name="section"
+        label="Menu section"
+        placeholder="Starters, Mains, Drinks…"
+      />
+      <FormAmount form={form} name="price" label="Price" />
+      <FormChips
+        form={form}
+        name="contains"
+        label="Contains (diet and allergy warnings rely on this)"
+        multiple
+        options={ingredientOptions}
+      />
+      {dish &&
+        (dish.active ? (
+          <Button label="Retire this dish" look="danger" onPress={() => retireDish(dish)} />
+        ) : (
+          <Button
+            label="Bring it back"
+            look="secondary"
+            onPress={() => setDishActive(dish.id, true)}
+          />
+        ))}
+    </Screen>
+  )
+}
+
+function SavedDish({ id }: { id: string }): ReactElement {
+  const read = useDish(id)
+  return read.data ? (
+    <DishForm venueId={read.data.venueId} dish={read.data} />
+  ) : (
+    <Unloaded read={read} />
+  )
+}
+
+export const EditDishScreen = ({ route: { params } }: ScreenProps<'EditDish'>): ReactElement =>
+  params.id ? <SavedDish id={params.id} /> : <DishForm venueId={params.venueId} />

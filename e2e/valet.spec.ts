@@ -1,0 +1,42 @@
+import { button, expect, ny, test, text } from './harness'
+
+test('two taps call the usual car, which the Now card follows to "Got it"', async ({
+  phones,
+  server
+}) => {
+  const desk = await server.as('desk')
+  const page = await phones.open('resident')
+  const nowCard = page.getByTestId('now-card')
+  await button(page, 'Call car').click()
+  await expect(text(page, 'Blue Volvo to Front entrance')).toBeVisible()
+  await button(page, 'Bring it now').click()
+  await expect(nowCard).toContainText('Waiting for the valet')
+
+  const { id } = await desk.find('/queue?kind=valet', 'Valet: Blue Volvo')
+  await desk.post(`/queue/valet/${id}/status`, { status: 'retrieving' })
+  await expect(nowCard).toContainText('Your car is on its way')
+  await desk.post(`/queue/valet/${id}/status`, { status: 'ready' })
+  await expect(nowCard).toContainText('Your car is readyFront entrance · since 8:00 AM')
+
+  await button(nowCard, 'Got it').click()
+  await expect(nowCard).not.toContainText('Your car')
+  expect((await desk.get(`/valet-requests/${id}`)).status).toBe('closed')
+})
+
+test('a car is called for later in building time, and cancelled', async ({ phones, server }) => {
+  const page = await phones.open('resident', '/car', { timezoneId: 'America/Los_Angeles' })
+  await page.getByRole('radio', { name: 'Garage exit' }).click()
+  await page.getByRole('radio', { name: 'Later' }).click()
+  await page.getByLabel('Time at the building').fill('07:15')
+  await button(page, 'Ask the valet').click()
+  await expect(text(page, 'That time has already passed.')).toBeVisible()
+  await page.getByLabel('Date').fill('2027-01-07')
+  await button(page, 'Ask the valet').click()
+
+  await expect(text(page, 'Tomorrow, 7:15 AM · building time')).toBeVisible()
+  expect((await (await server.as('desk')).get('/queue?kind=valet')).items).toMatchObject([
+    { due: ny('01-07 07:15'), detail: 'KLM 4821 · Garage exit' }
+  ])
+  await button(page, 'Cancel request').click()
+  await expect(text(page, /^Cancelled$/)).toBeVisible()
+})
