@@ -1,0 +1,1 @@
+export { canReach, hasBlocked } from './directory'
