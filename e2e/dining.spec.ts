@@ -105,7 +105,7 @@ test('a manager adds a dish and marks it sold out, which an open cart shows at o
   await button(page, /^Dine in/).click()
   await button(page, /^As soon as possible/).click()
 
-  await desk.getByRole('checkbox', { name: 'Sold out: Cortado' }).click()
+  await button(desk, 'Mark sold out: Cortado').click()
   await expect(text(page, 'Remove Cortado to go on.')).toBeVisible()
   await expect(button(page, 'Charge to unit')).toBeDisabled()
 })

@@ -12,7 +12,7 @@ import { toast } from '@/lib/toast'
 import { readOnce } from './queries'
 
 export const wizardSteps = ['Venue', 'How', 'When', 'Items', 'Cart'] as const
-export type WizardStep = (typeof wizardSteps)[number]
+type WizardStep = (typeof wizardSteps)[number]
 
 /** Prices are not kept: they come from the menu as it is now. */
 export type CartLine = { itemId: string; name: string; qty: number; despiteDiet: boolean }
@@ -32,6 +32,11 @@ export const cart = createStore(emptyCart)
 
 export const changeCart = (values: Partial<Cart>): void => cart.set({ ...cart.get(), ...values })
 export const clearCart = (): void => cart.set(emptyCart)
+
+/** Answers with no dish behind them are not worth coming back to. */
+export function forgetEmptyCart(): void {
+  if (cart.get().lines.length === 0) clearCart()
+}
 
 let owner = cacheOwner(account.get())
 account.subscribe(() => {

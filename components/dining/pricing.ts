@@ -1,7 +1,7 @@
 import type { Menu } from '@/domain/contracts/venues'
 import type { CartLine } from '@/hooks/cart'
 
-export type PricedCartLine = CartLine & { price: number; available: boolean }
+type PricedCartLine = CartLine & { price: number; available: boolean }
 
 /** A dish that has sold out or left the menu since it was added costs nothing, and is marked. */
 export const priceLines = (lines: CartLine[], menu: Menu): PricedCartLine[] =>

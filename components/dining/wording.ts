@@ -22,4 +22,4 @@ export const openingOf = (venue: Venue, view: Viewpoint): string =>
   )
 
 export const termsOf = (venue: Venue, view: Viewpoint): string =>
-  joinParts(`Open ${formatHours(venue, view)}`, `Delivery ${formatMoney(venue.deliveryFee, view)}`)
+  `Open ${formatHours(venue, view)}\nDelivery fee ${formatMoney(venue.deliveryFee, view)}`

@@ -1,3 +1,4 @@
+import { useEffect } from 'react'
 import type { ReactElement } from 'react'
 
 import { View } from 'react-native'
@@ -10,7 +11,7 @@ import { ModeStep } from '@/components/dining/ModeStep'
 import { TimeStep } from '@/components/dining/TimeStep'
 import { VenueStep } from '@/components/dining/VenueStep'
 import { WizardProgress } from '@/components/dining/WizardProgress'
-import { answer, cart } from '@/hooks/cart'
+import { answer, cart, forgetEmptyCart } from '@/hooks/cart'
 import type { Cart } from '@/hooks/cart'
 import { useMenu } from '@/hooks/dining'
 import { useStore } from '@/lib/store'
@@ -35,6 +36,7 @@ function StepAtVenue({ venueId, draft }: { venueId: string; draft: Cart }): Reac
 export function OrderFoodScreen(): ReactElement {
   const draft = useStore(cart)
   const { step, venueId } = draft
+  useEffect(() => forgetEmptyCart, [])
   return (
     <View className="flex-1">
       <WizardProgress draft={draft} />

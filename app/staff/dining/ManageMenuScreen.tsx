@@ -5,12 +5,15 @@ import { Chip } from '@/components/common/Chip'
 import { ListScreen } from '@/components/common/ListScreen'
 import { Row } from '@/components/common/Row'
 import { termsOf } from '@/components/dining/wording'
+import type { Dish } from '@/domain/contracts/venues'
 import { formatMoney } from '@/domain/rules/money'
 import { joinParts } from '@/domain/rules/wording'
 import { useViewpoint } from '@/hooks/clock'
 import { setDishAvailable, useDishes, useVenue } from '@/hooks/venues'
 import { go } from '@/lib/navigation'
 import type { ScreenProps } from '@/lib/navigation'
+
+const saleAction = (dish: Dish): string => (dish.available ? 'Mark sold out' : 'Put on sale')
 
 export function ManageMenuScreen({
   route: {
@@ -41,15 +44,13 @@ export function ManageMenuScreen({
         <Row
           title={dish.name}
           detail={joinParts(dish.section, formatMoney(dish.price, view))}
-          tag={dish.active ? undefined : 'Retired'}
+          tag={!dish.active ? 'Retired' : dish.available ? undefined : 'Sold out'}
           onPress={() => go('EditDish', { venueId: id, id: dish.id })}
           trailing={
             dish.active && (
               <Chip
-                role="checkbox"
-                label="Sold out"
-                spokenLabel={`Sold out: ${dish.name}`}
-                filled={!dish.available}
+                label={saleAction(dish)}
+                spokenLabel={`${saleAction(dish)}: ${dish.name}`}
                 onPress={() => setDishAvailable(dish.id, !dish.available)}
               />
             )

@@ -88,7 +88,8 @@ export const orderPresenter: Presenter<Order> = {
     if (order.status === 'placed') return timedSpotlight(order, view, order.venueName)
     if (!order.open) return null
     return {
-      rank: order.status === 'ready' ? ranks.urgent : ranks.inProgress,
+      // A car waiting at the kerb still comes first.
+      rank: order.status === 'ready' ? ranks.urgent - 1 : ranks.inProgress,
       eyebrow: 'Now',
       title: `Your order is ${progressOf(order)}`,
       detail: joinParts(order.venueName, `for ${formatTime(order.forTime, view)}`)
