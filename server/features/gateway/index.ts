@@ -1,3 +1,5 @@
 import type { Feature } from '@/server/core/feature'
 
-export const gatewayFeature: Feature = { routes: [] }
+import { deliverPush } from './service'
+
+export const gatewayFeature: Feature = { routes: [], jobs: [deliverPush] }
