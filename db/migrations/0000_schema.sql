@@ -1,3 +1,50 @@
+CREATE TABLE "access_attempts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"access_point_id" uuid NOT NULL,
+	"channel" text NOT NULL,
+	"outcome" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"household_id" uuid,
+	"grant_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "access_grants" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"holder_type" text NOT NULL,
+	"holder_name" text NOT NULL,
+	"host_user_id" uuid NOT NULL,
+	"household_id" uuid NOT NULL,
+	"access_point_ids" uuid[] NOT NULL,
+	"from" timestamp with time zone NOT NULL,
+	"to" timestamp with time zone NOT NULL,
+	"code" text NOT NULL,
+	"status" text DEFAULT 'active' NOT NULL,
+	"arrived_at" timestamp with time zone,
+	"guest_phone" text,
+	"single_entry" boolean DEFAULT false NOT NULL,
+	"entry_id" uuid,
+	"schedule" jsonb,
+	"card_number" text,
+	CONSTRAINT "access_grants_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
+CREATE TABLE "access_points" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"kind" text NOT NULL,
+	"floor" integer,
+	"common" boolean NOT NULL,
+	"for_guests" boolean NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"position" integer GENERATED ALWAYS AS IDENTITY (sequence name "access_points_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1)
+);
+--> statement-breakpoint
+CREATE TABLE "gate_devices" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"access_point_id" uuid NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "session_tokens" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"session_id" uuid NOT NULL,
@@ -375,6 +422,15 @@ CREATE TABLE "valet_requests" (
 	"staff_reason" text
 );
 --> statement-breakpoint
+ALTER TABLE "access_attempts" ADD CONSTRAINT "access_attempts_access_point_id_access_points_id_fk" FOREIGN KEY ("access_point_id") REFERENCES "public"."access_points"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "access_attempts" ADD CONSTRAINT "access_attempts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "access_attempts" ADD CONSTRAINT "access_attempts_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "access_attempts" ADD CONSTRAINT "access_attempts_grant_id_access_grants_id_fk" FOREIGN KEY ("grant_id") REFERENCES "public"."access_grants"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "access_grants" ADD CONSTRAINT "access_grants_host_user_id_users_id_fk" FOREIGN KEY ("host_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "access_grants" ADD CONSTRAINT "access_grants_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "access_grants" ADD CONSTRAINT "access_grants_entry_id_household_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."household_entries"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "gate_devices" ADD CONSTRAINT "gate_devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "gate_devices" ADD CONSTRAINT "gate_devices_access_point_id_access_points_id_fk" FOREIGN KEY ("access_point_id") REFERENCES "public"."access_points"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_tokens" ADD CONSTRAINT "session_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "menu_items" ADD CONSTRAINT "menu_items_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -410,6 +466,14 @@ ALTER TABLE "reservations" ADD CONSTRAINT "reservations_household_id_households_
 ALTER TABLE "valet_requests" ADD CONSTRAINT "valet_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "valet_requests" ADD CONSTRAINT "valet_requests_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "valet_requests" ADD CONSTRAINT "valet_requests_vehicle_entry_id_household_entries_id_fk" FOREIGN KEY ("vehicle_entry_id") REFERENCES "public"."household_entries"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "access_attempts_at_id_index" ON "access_attempts" USING btree ("at","id");--> statement-breakpoint
+CREATE INDEX "access_attempts_user_id_at_index" ON "access_attempts" USING btree ("user_id","at");--> statement-breakpoint
+CREATE INDEX "access_grants_host_user_id_to_index" ON "access_grants" USING btree ("host_user_id","to");--> statement-breakpoint
+CREATE INDEX "access_grants_household_id_from_index" ON "access_grants" USING btree ("household_id","from");--> statement-breakpoint
+CREATE INDEX "access_grants_active" ON "access_grants" USING btree ("to") WHERE "access_grants"."status" = 'active';--> statement-breakpoint
+CREATE INDEX "access_grants_card" ON "access_grants" USING btree ("card_number") WHERE "access_grants"."card_number" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "access_grants_active_card" ON "access_grants" USING btree ("card_number") WHERE "access_grants"."status" = 'active';--> statement-breakpoint
+CREATE UNIQUE INDEX "access_points_name" ON "access_points" USING btree (lower("name")) WHERE "access_points"."active";--> statement-breakpoint
 CREATE INDEX "session_tokens_session_id_index" ON "session_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "units_number" ON "units" USING btree (lower("number"));--> statement-breakpoint

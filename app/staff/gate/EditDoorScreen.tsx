@@ -1,0 +1,110 @@
+import type { ReactElement } from 'react'
+
+import { z } from 'zod'
+
+import { Button } from '@/components/common/Button'
+import { EmptyState } from '@/components/common/EmptyState'
+import { Facts } from '@/components/common/Facts'
+import { FormChips, FormField, useBinding } from '@/components/common/FormField'
+import { Loaded } from '@/components/common/ReadState'
+import { SwitchRow } from '@/components/common/Row'
+import { Screen } from '@/components/common/Screen'
+import { floorKeypad, typedFloor } from '@/components/doors/floorInput'
+import { accessPointInput } from '@/domain/contracts/doors'
+import type { ManagedAccessPoint } from '@/domain/contracts/doors'
+import { saveDoor, setDoorActive, useManagedDoors } from '@/hooks/doors'
+import { useSubmit } from '@/hooks/forms'
+import { confirm } from '@/lib/dialog'
+import { goBackTo } from '@/lib/navigation'
+import type { ScreenProps } from '@/lib/navigation'
+
+const schema = accessPointInput.extend({
+  floor: z
+    .string()
+    .transform((typed) => typed.trim() || null)
+    .pipe(typedFloor.nullable())
+})
+const kinds = [
+  { value: 'door', label: 'Door' },
+  { value: 'elevator', label: 'Elevator floor' }
+]
+const audiences = [
+  { value: true, label: 'Everyone who lives here' },
+  { value: false, label: 'Only its floor' }
+]
+
+async function offerRetiring(door: ManagedAccessPoint): Promise<void> {
+  const message = `Nobody can open it from the app or with a code any more. Its log is kept. Passes and keycards that include it: ${door.activeGrants}.`
+  if (await confirm({ title: `Retire ${door.name}?`, message, label: 'Retire', danger: true }))
+    await setDoorActive(door, false)
+}
+
+function DoorForm({ door }: { door?: ManagedAccessPoint }): ReactElement {
+  const form = useSubmit({
+    schema,
+    defaults: {
+      name: '',
+      kind: 'door',
+      common: true,
+      forGuests: true,
+      ...door,
+      floor: String(door?.floor ?? '')
+    },
+    send: (values) => saveDoor(door?.id, values),
+    onDone: () => goBackTo('ManageDoors')
+  })
+  const forGuests = useBinding({ form, name: 'forGuests' })
+  return (
+    <Screen
+      problem={form.problem}
+      footer={<Button label="Save" busyLabel="Saving…" busy={form.busy} onPress={form.submit} />}>
+      <FormField form={form} name="name" label="Name" icon="key-outline" placeholder="Front gate" />
+      <FormChips form={form} name="kind" label="Kind" options={kinds} />
+      <FormChips form={form} name="common" label="Who may open it" options={audiences} />
+      <FormField
+        form={form}
+        name="floor"
+        label="Floor"
+        hint="Optional for a door that everyone may open."
+        {...floorKeypad}
+      />
+      <SwitchRow
+        title="Guests use it"
+        detail="Chosen in advance on new passes and keycards"
+        value={forGuests.value}
+        onChange={forGuests.onChange}
+      />
+      {door && <Facts facts={[['Its id at the door controller', door.id]]} />}
+      {door?.active === true && (
+        <Button label="Retire door" look="danger" onPress={() => offerRetiring(door)} />
+      )}
+      {door?.active === false && (
+        <Button
+          label="Bring back into use"
+          look="secondary"
+          onPress={() => setDoorActive(door, true)}
+        />
+      )}
+    </Screen>
+  )
+}
+
+export function EditDoorScreen({ route }: ScreenProps<'EditDoor'>): ReactElement {
+  const id = route.params?.id
+  const doors = useManagedDoors()
+  const door = doors.data?.find((each) => each.id === id)
+  if (door || !id) return <DoorForm key={id} door={door} />
+  return (
+    <Screen>
+      <Loaded read={doors}>
+        {() => (
+          <EmptyState
+            icon="key-outline"
+            title="No such door"
+            detail="Go back and choose one from the list."
+          />
+        )}
+      </Loaded>
+    </Screen>
+  )
+}

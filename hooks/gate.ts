@@ -1,0 +1,31 @@
+import type { AccessPoint } from '@/domain/contracts/doors'
+import type { GateDevice, PairingInput, ScanInput, Verdict } from '@/domain/contracts/gate'
+import { http } from '@/lib/api/http'
+import { request } from '@/lib/api/request'
+import { command, reportFailure } from '@/lib/command'
+import { currentTokens, forgetSession, saveSession } from '@/lib/session'
+
+import { useList, useRead } from './queries'
+import type { PagedRead, Read } from './queries'
+
+export const scanCode = (body: ScanInput): Promise<Verdict> => request('POST /gate/scan', { body })
+
+export const usePairedDoor = (): Read<AccessPoint> => useRead('GET /gate/door', {})
+
+export const useGateDevices = (): PagedRead<GateDevice> => useList('GET /gate/devices', {})
+
+/** Swaps the manager's session on this device for one that can only scan. */
+export async function becomeGate(body: PairingInput): Promise<void> {
+  const gate = await request('POST /gate/pair', { body })
+  const headers = { Authorization: `Bearer ${currentTokens()?.accessToken}` }
+  // Forgotten first: a live socket would take the end of its session as a sign-out of the gate.
+  await forgetSession()
+  await http.post('/auth/sign-out', {}, { headers }).catch(reportFailure)
+  await saveSession(gate)
+}
+
+export const unpairGate = ({ id, name }: GateDevice): Promise<unknown> =>
+  command(
+    () => request('DELETE /gate/devices/:id', { params: { id } }),
+    () => ({ title: `${name} unpaired` })
+  )

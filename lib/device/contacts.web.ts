@@ -1,0 +1,3 @@
+import type * as Phone from './contacts'
+
+export const pickContact: typeof Phone.pickContact = null

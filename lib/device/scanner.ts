@@ -1,0 +1,1 @@
+export { CameraView as ScannerView } from 'expo-camera'

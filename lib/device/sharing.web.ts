@@ -1,0 +1,19 @@
+import { setStringAsync } from 'expo-clipboard'
+
+import type * as Phone from './sharing'
+
+/** Most desktop browsers have no share sheet. */
+export const shareText: typeof Phone.shareText = async (text) => {
+  if (!navigator.share) {
+    await setStringAsync(text)
+    return 'copied'
+  }
+  await navigator.share({ text }).catch((error: Error) => {
+    // Closing the sheet is reported as an error.
+    if (error.name !== 'AbortError') throw error
+  })
+  return 'shared'
+}
+
+export const draftText: typeof Phone.draftText = async (phone, message) =>
+  location.assign(`sms:${phone}?&body=${encodeURIComponent(message)}`)

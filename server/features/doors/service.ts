@@ -1,0 +1,5 @@
+export { doorNames, enforceOwnDoors, expireGrants, revokeGrants } from './grants'
+export type { GrantRow } from './grants'
+export { logAttempt } from './log'
+export { openDoor } from './opening'
+export { readPoint } from './points'
