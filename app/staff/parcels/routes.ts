@@ -1,3 +1,11 @@
 import type { Routes } from '@/lib/navigation'
 
-export const deskParcelRoutes: Routes = {}
+declare global {
+  interface ScreenParams {
+    ParcelIntake: undefined
+  }
+}
+
+export const deskParcelRoutes: Routes = {
+  ParcelIntake: { title: 'Log parcels', path: 'desk/parcels/log' }
+}

@@ -1,1 +1,2 @@
-export { Unbuilt as DeskParcelsScreen } from '@/components/unbuilt'
+export { DeskParcelsScreen } from './DeskParcelsScreen'
+export { ParcelIntakeScreen } from './ParcelIntakeScreen'

@@ -1,1 +1,1 @@
-export { Unbuilt as PendingUsersScreen } from '@/components/unbuilt'
+export { PendingUsersScreen } from './PendingUsersScreen'

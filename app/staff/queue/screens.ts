@@ -1,1 +1,1 @@
-export { Unbuilt as QueueScreen } from '@/components/unbuilt'
+export { QueueScreen } from './QueueScreen'

@@ -1,0 +1,38 @@
+import { button, expect, test, text } from './harness'
+
+test('check 1: a new email leads to Onboarding and waits as pending, until the desk approves', async ({
+  phones,
+  server
+}) => {
+  const desk = await phones.open('desk')
+  const page = await phones.open(null, '/', { permissions: ['clipboard-read', 'clipboard-write'] })
+  await page.getByLabel('Email or phone').fill('ada@example.com')
+  await button(page, 'Send code').click()
+
+  await expect
+    .poll(async () => (await server.work(), server.codes.get('ada@example.com')))
+    .toBeTruthy()
+  await page.getByLabel('Code', { exact: true }).click()
+  await page.evaluate(
+    (code) => navigator.clipboard.writeText(code),
+    server.codes.get('ada@example.com')
+  )
+  await page.keyboard.press('ControlOrMeta+V')
+
+  await page.getByLabel('Your name').fill('Ada Byron')
+  await page.getByLabel('Unit number').fill('3b')
+  await page.getByRole('radio', { name: 'Tenant' }).click()
+  await button(page, 'Ask to join').click()
+  await expect(text(page, /^Pending$/)).toBeVisible()
+
+  await button(desk, /waiting to join$/).click()
+  await button(desk, 'Approve Ada Byron').click()
+  await button(desk, /^Unit 3B/).click()
+  await expect(desk.getByRole('radio', { name: 'Tenant' })).toBeChecked()
+  await expect(desk.getByRole('radio', { name: /^Start a household/ })).toBeChecked()
+  await button(desk, 'Approve').click()
+
+  await expect(text(page, 'Nothing scheduled')).toBeVisible()
+  await expect(text(page, 'Wednesday 6 January · Unit 3B')).toBeVisible()
+  await expect(button(desk, 'Approve Ada Byron')).toBeHidden()
+})
