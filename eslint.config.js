@@ -52,7 +52,7 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.{ts,tsx}'],
-    ignores: ['**/*.test.*', '**/testing/**', 'e2e/**', 'db/columns.ts'],
+    ignores: ['**/*.test.*', '**/testing/**', '**/testing.ts', 'e2e/**', 'db/columns.ts'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }]
     }

@@ -16,7 +16,13 @@ const project = (platform) => ({
   testMatch: ['**/*.test.ts?(x)'],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFilesAfterEnv: ['<rootDir>/app/testing/setup.ts'],
-  moduleNameMapper: { '\\.css$': '<rootDir>/app/testing/noStyles.ts', '^@/(.*)$': '<rootDir>/$1' },
+  moduleNameMapper: {
+    // As Metro does; in the compiled copy its gestures are not recognised as worklets.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    '\\.css$': '<rootDir>/app/testing/noStyles.ts',
+    '^@/(.*)$': '<rootDir>/$1'
+  },
   transformIgnorePatterns: [`node_modules/(?!(${transformed.join('|')})/)`]
 })
 

@@ -1,6 +1,12 @@
 import { defineConfig } from 'vitest/config'
 
 const resolve = { alias: { '@': import.meta.dirname } }
+const FAULTS = 'server/faults.test.ts'
+const withDatabase = {
+  globalSetup: 'server/testing/globalSetup.ts',
+  testTimeout: 120_000,
+  hookTimeout: 120_000
+}
 
 export default defineConfig({
   test: {
@@ -9,11 +15,19 @@ export default defineConfig({
       {
         resolve,
         test: {
+          ...withDatabase,
           name: 'server',
           include: ['{server,db}/**/*.test.ts'],
-          globalSetup: 'server/testing/globalSetup.ts',
-          testTimeout: 120_000,
-          hookTimeout: 120_000
+          exclude: [FAULTS]
+        }
+      },
+      {
+        resolve,
+        test: {
+          ...withDatabase,
+          name: 'server-faults',
+          include: [FAULTS],
+          sequence: { groupOrder: 1 }
         }
       }
     ]

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { act, cleanup, configure, render } from '@testing-library/react-native'
+import { act, cleanupAsync, configure, render } from '@testing-library/react-native'
 
 import { queryClient } from '@/lib/cache'
 import { deviceOnline, serverReachable } from '@/lib/connection'
@@ -10,13 +10,13 @@ import { App } from '../App'
 
 import { building, fakeServer, NOW, resident } from './fakeServer'
 
-configure({ asyncUtilTimeout: 60_000 })
+configure({ asyncUtilTimeout: 5000 })
 
 // A phone's timers would outlive the test; these move only while a test waits for something.
 beforeEach(() => jest.useFakeTimers({ now: Date.parse(NOW) }))
 
 afterEach(async () => {
-  cleanup()
+  await cleanupAsync()
   await forgetSession()
   await AsyncStorage.clear()
   openQuestion.set(null)
@@ -35,7 +35,7 @@ export const emptyHome = {
 
 /** Starts the app cold, keeping only what is in storage. */
 export async function startApp() {
-  cleanup()
+  await cleanupAsync()
   queryClient.clear()
   account.set(undefined)
   render(<App />)

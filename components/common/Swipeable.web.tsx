@@ -9,11 +9,12 @@ const track = {
   scrollbarWidth: 'none',
   overscrollBehaviorX: 'contain'
 } as const
+// With no width at all, as in a hidden tab, the browser would snap to the actions instead.
 const front = {
   display: 'grid',
   gridTemplateColumns: '100%',
   flex: '0 0 100%',
-  minWidth: 0,
+  minWidth: 1,
   scrollSnapAlign: 'start'
 }
 const behind = { display: 'flex', flex: 'none', scrollSnapAlign: 'end' }

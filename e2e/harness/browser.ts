@@ -11,3 +11,20 @@ export const phone = {
   locale: 'en-US',
   hasTouch: true
 }
+
+/** What the web app has in storage after signing in. */
+export function signedInState(origin: string, { accessToken, refreshToken, user, building }) {
+  const stored = { tokens: { accessToken, refreshToken }, account: { user, building } }
+  return {
+    cookies: [],
+    origins: [
+      {
+        origin,
+        localStorage: Object.entries(stored).map(([name, value]) => ({
+          name,
+          value: JSON.stringify(value)
+        }))
+      }
+    ]
+  }
+}

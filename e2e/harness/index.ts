@@ -5,6 +5,8 @@ import { test as base, expect } from '@playwright/test'
 import { startSession } from '@/server/features/auth/service'
 import { startTestServer } from '@/server/testing/server'
 
+import { signedInState } from './browser'
+
 export { expect }
 export { ny } from '@/server/testing/clock'
 
@@ -26,22 +28,14 @@ export const test = base.extend({
     const crashes = []
 
     async function open(name: string | null, path = '/', options = {}) {
-      const localStorage = []
-      if (name) {
-        const { user } = await server.as(name)
-        const { accessToken, refreshToken, ...account } = await server.inTransaction((ctx) =>
-          startSession(ctx, user.id)
-        )
-        localStorage.push(
-          { name: 'tokens', value: JSON.stringify({ accessToken, refreshToken }) },
-          { name: 'account', value: JSON.stringify(account) }
-        )
-      }
-      const context = await browser.newContext({
-        baseURL: server.origin,
-        storageState: { cookies: [], origins: [{ origin: server.origin, localStorage }] },
-        ...options
-      })
+      const user = name && (await server.as(name)).user
+      const storageState = user
+        ? signedInState(
+            server.origin,
+            await server.inTransaction((ctx) => startSession(ctx, user.id))
+          )
+        : undefined
+      const context = await browser.newContext({ baseURL: server.origin, storageState, ...options })
       contexts.push(context)
       await context.clock.install({ time: server.clock.now() })
       const page = await context.newPage()
