@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react'
+
+import { Button } from '@/components/common/Button'
+import { FormDate } from '@/components/common/FormField'
+import { Screen } from '@/components/common/Screen'
+import { Text } from '@/components/common/Text'
+import { chargePeriod } from '@/domain/contracts/manage'
+import { useViewpoint } from '@/hooks/clock'
+import { useSubmit } from '@/hooks/forms'
+import { exportCharges } from '@/hooks/manage'
+
+export function ExportChargesScreen(): ReactElement {
+  const { today } = useViewpoint()
+  const form = useSubmit({
+    schema: chargePeriod,
+    defaults: { from: `${today.slice(0, 7)}-01`, to: today },
+    send: exportCharges
+  })
+  return (
+    <Screen
+      problem={form.problem}
+      footer={
+        <Button
+          label="Save as CSV"
+          busyLabel="Exporting…"
+          icon="download-outline"
+          busy={form.busy}
+          onPress={form.submit}
+        />
+      }>
+      <Text tone="muted">
+        One row for each service, catering order and meal charged to a household, including
+        households that have moved out.
+      </Text>
+      <FormDate form={form} name="from" label="First day" />
+      <FormDate form={form} name="to" label="Last day" />
+    </Screen>
+  )
+}

@@ -1,0 +1,130 @@
+import { and, eq, isNull, sql } from 'drizzle-orm'
+
+import { units } from '@/db/schema/building'
+import { parcels } from '@/db/schema/parcels'
+import { households } from '@/db/schema/people'
+import { only, prepared } from '@/db/sql'
+import type { User } from '@/domain/contracts/auth'
+import type { DiaryItemBase } from '@/domain/contracts/diaryItem'
+import type { AffectedItem, MoveOutPreview } from '@/domain/contracts/manage'
+import { keepsAHead } from '@/domain/rules/moveOut'
+import { dateIn, dayRange } from '@/domain/rules/time'
+import { transaction } from '@/server/core/context'
+import type { Context } from '@/server/core/context'
+import { publish } from '@/server/core/events'
+import { enforce, found } from '@/server/core/refusal'
+import { diarySources } from '@/server/features/home/sources'
+import { endHousehold, removeFromHousehold } from '@/server/features/household/service'
+
+import { peopleOf } from './units'
+
+const diaryOf = prepared<{ listings: DiaryItemBase[][] }>(
+  sql`select json_build_array(${sql.join(
+    Object.values(diarySources).map((source) => source.listing),
+    sql`, `
+  )}) as listings`
+)
+
+async function lockHousehold(
+  ctx: Context,
+  id: string
+): Promise<{ unitNumber: string; people: User[] }> {
+  const [household] = await ctx.db
+    .select({ unitNumber: units.number })
+    .from(households)
+    .innerJoin(units, eq(units.id, households.unitId))
+    .where(and(eq(households.id, id), isNull(households.endedAt)))
+    .for('update', { of: households })
+  return { ...found(household, 'household'), people: await peopleOf(ctx, id) }
+}
+
+/** What is still ahead in these people's diaries, by id. */
+async function itemsAhead(
+  ctx: Context,
+  householdId: string,
+  people: User[]
+): Promise<Map<string, AffectedItem>> {
+  const {
+    now,
+    building: { timeZone }
+  } = ctx
+  const dayStart = dayRange(dateIn(now, timeZone), timeZone).start
+  const items = new Map<string, AffectedItem>()
+  // Nobody's diary comes first, which gives what belongs to the household as a whole.
+  for (const { id: userId, name: who } of [{ id: null, name: '' }, ...people]) {
+    const { listings } = only(await diaryOf(ctx.db, { userId, householdId, now, dayStart }))
+    for (const item of listings.flat()) {
+      const isAhead = item.status !== 'cancelled' && (item.open || (item.end ?? item.start) > now)
+      if (isAhead && !items.has(item.id)) items.set(item.id, { ...item, who })
+    }
+  }
+  return items
+}
+
+function announce(ctx: Context): void {
+  publish(ctx, 'staff', { type: 'catalog.changed' })
+  publish(ctx, 'staff', { type: 'queue.changed' })
+}
+
+export async function moveOut(ctx: Context, id: string): Promise<void> {
+  await lockHousehold(ctx, id)
+  await endHousehold(ctx, id)
+  // Parcels wait at the desk for their owner; none may go up to the next household's door.
+  await ctx.db
+    .update(parcels)
+    .set({ handling: 'none', handlingStatus: null, updatedAt: ctx.now })
+    .where(
+      and(
+        eq(parcels.householdId, id),
+        eq(parcels.status, 'at_desk'),
+        eq(parcels.handling, 'deliver')
+      )
+    )
+  announce(ctx)
+}
+
+/** Carries a preview out of its transaction, which rolls that back. */
+class Rehearsal extends Error {
+  constructor(readonly preview: MoveOutPreview) {
+    super('The move-out was only rehearsed.')
+  }
+}
+
+async function rehearse(ctx: Context, id: string): Promise<never> {
+  const household = await lockHousehold(ctx, id)
+  const before = [...(await itemsAhead(ctx, id, household.people)).values()].sort((a, b) =>
+    a.start.localeCompare(b.start)
+  )
+  await moveOut(ctx, id)
+  const after = await itemsAhead(ctx, id, household.people)
+  throw new Rehearsal({
+    ...household,
+    cancelled: before.filter((item) => !after.has(item.id)),
+    remaining: before.filter((item) => after.has(item.id))
+  })
+}
+
+/** Does the move-out and takes it back, so the preview follows each feature's own rules. */
+export const previewMoveOut = (ctx: Context, id: string): Promise<MoveOutPreview> =>
+  transaction(ctx, (ctx) => rehearse(ctx, id)).catch((error: unknown) => {
+    if (error instanceof Rehearsal) return error.preview
+    throw error
+  })
+
+export async function removePerson(
+  ctx: Context,
+  householdId: string,
+  userId: string
+): Promise<void> {
+  const { people } = await lockHousehold(ctx, householdId)
+  found(
+    people.find(({ id }) => id === userId),
+    'person'
+  )
+  enforce(
+    !keepsAHead(people, userId) &&
+      'A household needs a resident or a tenant. Move the whole household out instead.'
+  )
+  await removeFromHousehold(ctx, { id: userId, householdId })
+  announce(ctx)
+}
