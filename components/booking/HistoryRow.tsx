@@ -17,7 +17,7 @@ type Props = { item: Reservation | ServiceRequest; view: Viewpoint }
 /** What is over offers "Book again"; what is still to come shows its status. */
 export function HistoryRow({ item, view }: Props): ReactElement {
   const cramped = useCramped()
-  const { icon, tag, actions } = describe(item, view)
+  const { icon, detail, tag, actions } = describe(item, view)
   const when = momentLabel(item.start, view)
   const isOver =
     item.status === 'cancelled' || item.status === 'done' || (!item.open && item.end <= view.now)
@@ -34,11 +34,11 @@ export function HistoryRow({ item, view }: Props): ReactElement {
     <Row
       icon={icon}
       title={item.title}
-      detail={joinParts(when, item.status === 'cancelled' && 'Cancelled')}
+      detail={joinParts(when, item.status === 'cancelled' && 'Cancelled', !isOver && detail)}
       tag={again ? undefined : tag?.label}
       onPress={() => openItem(item)}
       trailing={cramped ? undefined : chip}>
-      {cramped && chip && <View className="-mt-2 items-start pb-1.5">{chip}</View>}
+      {cramped && chip && <View className="-mt-2 ml-[52px] items-start pb-1.5">{chip}</View>}
     </Row>
   )
 }

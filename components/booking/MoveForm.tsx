@@ -72,7 +72,7 @@ export function MoveForm({ item, hours, amenity, send }: Props): ReactElement {
       <Subject
         icon={item.icon}
         title={title}
-        detail={joinParts(`Booked for ${rangeLabel(item, view)}`, formatSeats(seats))}
+        detail={joinParts(rangeLabel(item, view), formatSeats(seats))}
       />
       <SlotPicker choice={choice} grid={grid} amenity={amenity} />
       {isStaff && (

@@ -9,6 +9,7 @@ import { Text } from '@/components/common/Text'
 import type { Amenity } from '@/domain/contracts/reservations'
 import { fitsGrid } from '@/domain/rules/slotChoice'
 import { amenityCapacity, rangeFrom } from '@/domain/rules/slots'
+import { formatSeats } from '@/domain/rules/wording'
 import { useCramped } from '@/hooks/layout'
 import type { DayGrid, SlotChoice } from '@/hooks/slots'
 
@@ -69,8 +70,12 @@ function Seats({ choice, grid: { seats, takenSeats }, amenity }: AmenityProps): 
       onPress: () => choice.change({ seats: next })
     }
   })
+  const lost = formatSeats(choice.picked.seats.filter((seat) => takenSeats.includes(seat)))
   return (
-    <Labelled label="Seats" hint="They are yours once you confirm.">
+    <Labelled
+      label="Seats"
+      hint="Seats are not held until you confirm."
+      error={lost && `Not free at that time: ${lost}`}>
       <Cells label="Seats" role="checkbox" columns={columns} cells={cells} />
     </Labelled>
   )

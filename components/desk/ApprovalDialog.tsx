@@ -95,7 +95,14 @@ export function ApprovalDialog({
       <UnitPicker {...unit} onChange={pickUnit} firstSearch={person.requestedUnit ?? ''} />
       <FormChips form={form} name="role" label="Role" options={roles} />
       {unit.value && (
-        <Labelled label="Household" error={household.error}>
+        <Labelled
+          label="Household"
+          hint={
+            unit.value.households.some(({ livesElsewhere }) => !livesElsewhere)
+              ? 'If they replace the people who live there, move those out under Manage first.'
+              : undefined
+          }
+          error={household.error}>
           <View role="radiogroup" aria-label="Household">
             {householdChoices(unit.value).map(({ value, ...words }) => (
               <CheckRow

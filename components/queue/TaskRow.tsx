@@ -50,16 +50,14 @@ export function TaskRow({ task, view, onCancel }: Props): ReactElement {
           <Text variant="strong" className="shrink grow">
             {title}
           </Text>
-          {isOverdue(task, view.now) && (
-            <View>
-              <Tag warning label="Overdue" />
-            </View>
-          )}
           <View>
             <Tag label={sentenceCase(task.status)} />
           </View>
         </View>
-        <Text variant="action">{when}</Text>
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text variant="action">{when}</Text>
+          {isOverdue(task, view.now) && <Tag warning label="Overdue" />}
+        </View>
         <Text variant="detail">{whoseTask(task)}</Text>
         {task.detail ? (
           <Text variant="detail" tone="slate">
