@@ -42,7 +42,7 @@ export function DoorButtons({ doors }: { doors: Read<Doors> }): ReactElement {
                   look="secondary"
                   disabled={!isOnline || !connected}
                   onPress={() => openDoor(door)}
-                  className={cramped ? 'w-full' : 'grow basis-[45%]'}
+                  className={cramped || door.kind === 'elevator' ? 'w-full' : 'grow basis-[45%]'}
                 />
               ))}
             </View>

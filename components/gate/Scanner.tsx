@@ -41,8 +41,9 @@ export function Scanner({
     )
     if (answer.admitted) haptics.succeed()
     else haptics.fail()
-    // A mistyped code stays, to be mended.
-    if (answer.admitted || (answer.reason && answer.reason !== 'unknown')) setTyped('')
+    // At the desk a mistyped code stays, to be mended; at a gate the next person would see it.
+    if (unattended || answer.admitted || (answer.reason && answer.reason !== 'unknown'))
+      setTyped('')
     setOutcome(answer)
     setBusy(false)
   }

@@ -11,7 +11,7 @@ import {
 import type { Instant, PlainDate } from './time'
 import { formatMinute } from './wording'
 
-export const MAX_PASS_DAYS = 7
+const MAX_PASS_DAYS = 7
 export const CODE_LENGTH = 10
 /** Crockford's base 32, which has no two characters that look alike. */
 export const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ'
@@ -29,7 +29,7 @@ export const scanRefusals = [
 ] as const
 export type ScanRefusal = (typeof scanRefusals)[number]
 
-export type Validity = { from: Instant; to: Instant }
+type Validity = { from: Instant; to: Instant }
 /** Times are `HH:mm`. An end that is not after the start is on the next day. */
 export type Schedule = { weekdays: number[]; startTime: string; endTime: string }
 type Timed = Validity & { status: (typeof grantStatuses)[number] }
@@ -78,8 +78,7 @@ export function scanRefusal(
   return grant.schedule && !isWithinHours(grant.schedule, now, zone) ? 'outside_hours' : null
 }
 
-export const latestPassEnd = (from: Instant): Instant =>
-  addMinutes(from, MAX_PASS_DAYS * MINUTES_PER_DAY)
+const latestPassEnd = (from: Instant): Instant => addMinutes(from, MAX_PASS_DAYS * MINUTES_PER_DAY)
 
 export function passEndProblem({ from, to }: Validity, now: Instant): string | null {
   if (to <= from) return 'The pass must end after it starts.'
