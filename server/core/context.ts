@@ -72,6 +72,9 @@ export function transaction<Outer extends Context, Result>(
   })
 }
 
+/** Part of a `remember` key that changes every hour. */
+export const hourOf = ({ now }: Context): string => now.slice(0, 13)
+
 /** Keeps a result in this process. The key must change whenever the result would. */
 export function remember<Value>(
   ctx: Context,

@@ -13,7 +13,7 @@ const noId = sql`null::uuid`
 const noText = sql`null::text`
 
 export const unbuiltDiary = <Item extends DiaryItemBase>(): DiarySource<Item> => ({
-  listing: sql`'[]'::json`,
+  listing: sql`select null::json where false`,
   read: async () => found<Item>(null, 'item'),
   readVisible: async () => found<Item>(null, 'item'),
   select: async () => [],

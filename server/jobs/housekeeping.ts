@@ -2,14 +2,14 @@ import { lt } from 'drizzle-orm'
 
 import { idempotencyKeys, rateLimits } from '@/db/schema/plumbing'
 import { addMinutes, MINUTES_PER_DAY } from '@/domain/rules/time'
-import { remember } from '@/server/core/context'
+import { hourOf, remember } from '@/server/core/context'
 import type { Context } from '@/server/core/context'
 
 const KEY_LIFE_DAYS = 7
 
 /** Runs `work` once an hour on this process. */
 export const hourly = (ctx: Context, name: string, work: () => Promise<void>): Promise<void> =>
-  remember(ctx, `hourly ${name} ${ctx.now.slice(0, 13)}`, work)
+  remember(ctx, `hourly ${name} ${hourOf(ctx)}`, work)
 
 export const housekeep = (ctx: Context): Promise<void> =>
   hourly(ctx, 'housekeeping', async () => {

@@ -10,7 +10,7 @@ import { publish } from '@/server/core/events'
 import { enforce } from '@/server/core/refusal'
 import { notify } from '@/server/features/notifications/service'
 
-export { diarySource, viewer } from './source'
+export { changeFields, diarySource, viewer } from './source'
 
 const REMINDER_MINUTES = 60
 

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm'
 import type { SQL, SQLWrapper } from 'drizzle-orm'
 
 import { diaryChanges } from '@/db/schema/home'
-import { jsonRow, jsonRows, literal, prepared, selectList } from '@/db/sql'
+import { jsonRow, literal, prepared, selectList } from '@/db/sql'
 import type { DiaryItemBase } from '@/domain/contracts/diaryItem'
 import type { PageQuery } from '@/domain/contracts/fields'
 import type { ActorContext, Context } from '@/server/core/context'
@@ -10,16 +10,22 @@ import { paging } from '@/server/core/paging'
 import type { Page } from '@/server/core/paging'
 import { found } from '@/server/core/refusal'
 
-/** Home lists the soonest this many of each kind. */
-const MAX_PER_KIND = 500
+// Hidden in a subquery: if PostgreSQL saw the value, it would plan Home afresh on every request.
+const moment = (name: string): SQL => sql`(select ${sql.placeholder(name)}::timestamptz)`
 
 /** The values that `owned` and `listed` can use. */
 export const viewer = {
   userId: sql`${sql.placeholder('userId')}::uuid`,
   householdId: sql`${sql.placeholder('householdId')}::uuid`,
-  now: sql`${sql.placeholder('now')}::timestamptz`,
+  now: moment('now'),
   /** The building's last midnight. */
-  dayStart: sql`${sql.placeholder('dayStart')}::timestamptz`
+  dayStart: moment('dayStart')
+}
+
+export const changeFields = {
+  type: diaryChanges.type,
+  previousStart: diaryChanges.previousStart,
+  reason: diaryChanges.reason
 }
 
 type Definition<Item extends DiaryItemBase> = {
@@ -36,7 +42,7 @@ type Definition<Item extends DiaryItemBase> = {
 }
 
 export type DiarySource<Item extends DiaryItemBase> = {
-  /** The viewer's items as a JSON array, for Home's one statement. */
+  /** Selects each of the viewer's items as JSON, with `change` left null, for Home's one statement. */
   listing: SQL
   /** Any item, with no check of who asks. */
   read: (ctx: Context, id: string) => Promise<Item>
@@ -59,11 +65,7 @@ export function diarySource<Item extends DiaryItemBase>({
 }: Definition<Item>): DiarySource<Item> {
   const { id, start } = definition.fields
   const change = jsonRow(
-    {
-      type: diaryChanges.type,
-      previousStart: diaryChanges.previousStart,
-      reason: diaryChanges.reason
-    },
+    changeFields,
     sql`from ${diaryChanges} where ${diaryChanges.itemId} = ${id}`
   )
   const fields = { ...definition.fields, kind: literal(kind), change }
@@ -76,10 +78,7 @@ export function diarySource<Item extends DiaryItemBase>({
     (await ctx.db.execute(sql`${select} ${rest}`)).rows as Item[]
 
   return {
-    listing: jsonRows(
-      fields,
-      sql`from ${from} where (${owned}) and (${listed}) order by ${start} limit ${sql.raw(String(MAX_PER_KIND))}`
-    ),
+    listing: sql`select to_json(item) from (select ${selectList({ ...fields, change: sql`null` })} from ${from} where (${owned}) and (${listed})) item`,
     read: async (ctx, id) => found((await byId(ctx.db, { id }))[0], noun),
     readVisible: async ({ db, actor }, id) =>
       found(

@@ -8,29 +8,26 @@ import type { DiaryItem, DiaryKind, Home } from '@/domain/contracts/home'
 import { byStart } from '@/domain/rules/diary'
 import { dateIn, instantAt } from '@/domain/rules/time'
 import type { HouseholdContext } from '@/server/core/context'
-import { viewer } from '@/server/features/diary/service'
+import { changeFields, viewer } from '@/server/features/diary/service'
 
-import { diarySources, suggestionSources } from './sources'
+import { diarySources, listedItems, suggestionSources } from './sources'
 import { suggest } from './suggest'
 import type { Profile } from './suggest'
 
 type Row = Omit<Profile, 'items'> & {
-  listings: DiaryItem[][]
-  changed: { kind: DiaryKind; id: string }[]
+  items: DiaryItem[]
+  changed: ({ kind: DiaryKind; id: string } & NonNullable<DiaryItem['change']>)[]
   unread: number
 }
 
 // One statement gives one snapshot and one round trip, however many kinds there are.
 const readEverything = prepared<Row>(sql`select
-  json_build_array(${sql.join(
-    Object.values(diarySources).map((source) => source.listing),
-    sql`, `
-  )}) as listings,
+  ${listedItems} as items,
   json_build_array(${sql.join(
     suggestionSources.map((source) => sql`(${source.stamp})::text`),
     sql`, `
   )}) as stamps,
-  ${jsonRows({ kind: diaryChanges.kind, id: diaryChanges.itemId }, sql`from ${diaryChanges} where ${diaryChanges.userId} = ${viewer.userId}`)} as changed,
+  ${jsonRows({ kind: diaryChanges.kind, id: diaryChanges.itemId, ...changeFields }, sql`from ${diaryChanges} where ${diaryChanges.userId} = ${viewer.userId}`)} as changed,
   ${jsonRows(
     {
       refId: recommendations.refId,
@@ -54,7 +51,7 @@ export async function readHome(ctx: HouseholdContext): Promise<Home> {
   const { now, actor } = ctx
   const { timeZone } = ctx.building
   const dayStart = instantAt(dateIn(now, timeZone), 0, timeZone)
-  const { listings, changed, unread, ...profile } = only(
+  const row = only(
     await readEverything(ctx.db, {
       userId: actor.id,
       householdId: actor.householdId,
@@ -63,10 +60,12 @@ export async function readHome(ctx: HouseholdContext): Promise<Home> {
     })
   )
 
-  const items = listings.flat()
-  // What staff cancelled stays until it has been seen.
-  for (const { kind, id } of changed) {
-    if (!items.some((item) => item.id === id)) items.push(await diarySources[kind].read(ctx, id))
+  const { items, changed, unread } = row
+  for (const { kind, id, ...change } of changed) {
+    const listed = items.find((item) => item.id === id)
+    if (listed) listed.change = change
+    // What staff cancelled stays until it has been seen.
+    else items.push(await diarySources[kind].read(ctx, id))
   }
   items.sort(byStart)
 
@@ -75,6 +74,6 @@ export async function readHome(ctx: HouseholdContext): Promise<Home> {
     timeZone,
     items,
     unreadNotifications: unread,
-    recommendations: actor.livesHere ? await suggest(ctx, { ...profile, items }) : []
+    recommendations: actor.livesHere ? await suggest(ctx, row) : []
   }
 }

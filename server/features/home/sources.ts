@@ -1,3 +1,5 @@
+import { sql } from 'drizzle-orm'
+
 import type { DiaryItem, DiaryKind } from '@/domain/contracts/home'
 import { conciergeDiary } from '@/server/features/concierge/diary'
 import type { DiarySource } from '@/server/features/diary/source'
@@ -34,3 +36,12 @@ export const suggestionSources: SuggestionSource[] = [
   dishSuggestions,
   eventSuggestions
 ]
+
+/** Far above any real diary; it only bounds what one account can make a request cost. */
+const MAX_ITEMS = 5000
+
+/** The viewer's items of every kind as one JSON array, in no order. */
+export const listedItems = sql`to_json(array(${sql.join(
+  Object.values(diarySources).map((source) => source.listing),
+  sql` union all `
+)} limit ${sql.raw(String(MAX_ITEMS))}))`

@@ -9,7 +9,7 @@ import type { Habit, History, HouseholdThing, Ranking, Use } from '@/domain/rule
 import { addMinutes, dateIn, MINUTES_PER_DAY, overlaps, wallClock } from '@/domain/rules/time'
 import type { TimeRange } from '@/domain/rules/time'
 import { partOfDay, weekdayName } from '@/domain/rules/wording'
-import { remember } from '@/server/core/context'
+import { hourOf, remember } from '@/server/core/context'
 import type { Context, HouseholdContext } from '@/server/core/context'
 import { selectUses } from '@/server/features/recommendations/service'
 import type { Suggestible, SuggestionSource } from '@/server/features/recommendations/source'
@@ -33,11 +33,12 @@ type Entry = Suggestible & {
   popularity: number
   commonHabit: Habit | null
 }
-type Ranked = Ranking & { entry: Entry; history: History | null }
+type Ranked = { ranking: Ranking; entry: Entry; history: History | null }
+type Catalog = { entries: Entry[]; topPopularity: number }
 
 /** How the whole building used each thing, counted afresh every hour. */
 const popularityOf = (ctx: Context, source: SuggestionSource): Promise<Popularity> =>
-  remember(ctx, `popular ${source.refType} ${ctx.now.slice(0, 13)}`, async () => {
+  remember(ctx, `popular ${source.refType} ${hourOf(ctx)}`, async () => {
     const since = addMinutes(ctx.now, -POPULAR_DAYS * MINUTES_PER_DAY)
     const { rows } = await ctx.db.execute<Use & { refId: string }>(
       selectUses(
@@ -58,7 +59,7 @@ const popularityOf = (ctx: Context, source: SuggestionSource): Promise<Popularit
   })
 
 const entriesOf = (ctx: Context, source: SuggestionSource, stamp: string): Promise<Entry[]> =>
-  remember(ctx, `catalog ${source.refType} ${stamp} ${ctx.now.slice(0, 13)}`, async () => {
+  remember(ctx, `catalog ${source.refType} ${stamp} ${hourOf(ctx)}`, async () => {
     const popularity = await popularityOf(ctx, source)
     return (await source.catalog(ctx)).map((each) => {
       const common = popularity.get(each.refId)
@@ -72,9 +73,19 @@ const entriesOf = (ctx: Context, source: SuggestionSource, stamp: string): Promi
     })
   })
 
+const catalogOf = (ctx: Context, stamps: string[]): Promise<Catalog> =>
+  remember(ctx, `catalog ${stamps.join()} ${hourOf(ctx)}`, async () => {
+    const entries = (
+      await Promise.all(
+        suggestionSources.map((source, index) => entriesOf(ctx, source, stamps[index] ?? ''))
+      )
+    ).flat()
+    return { entries, topPopularity: Math.max(0, ...entries.map((entry) => entry.popularity)) }
+  })
+
 function reasonFor(
   ctx: Context,
-  { entry, basis, history, thing }: Ranked,
+  { entry, history, ranking: { basis, thing } }: Ranked,
   isFavourite: boolean,
   slot?: OfferedSlot
 ): string {
@@ -93,12 +104,7 @@ export async function suggest(
   ctx: HouseholdContext,
   { items, scores, things, stamps }: Profile
 ): Promise<Recommendation[]> {
-  const entries = (
-    await Promise.all(
-      suggestionSources.map((source, index) => entriesOf(ctx, source, stamps[index] ?? ''))
-    )
-  ).flat()
-  const topPopularity = Math.max(0, ...entries.map((entry) => entry.popularity))
+  const { entries, topPopularity } = await catalogOf(ctx, stamps)
   const scoreOf = new Map(scores.map((score) => [score.refId, score]))
   const ahead = items.filter(
     (item) => item.status !== 'cancelled' && (item.open || (item.end ?? item.start) > ctx.now)
@@ -107,17 +113,18 @@ export async function suggest(
 
   const ranked: Ranked[] = []
   for (const entry of entries) {
-    const { history = null, dismissed = false } = scoreOf.get(entry.refId) ?? {}
+    const known = scoreOf.get(entry.refId)
+    const history = known?.history ?? null
     if (
-      dismissed ||
+      known?.dismissed ||
       booked.has(entry.refId) ||
       clashingIngredients(entry.contains, ctx.actor.dietaryTags).length > 0
     )
       continue
     const ranking = rank(entry, { history, things, topPopularity }, ctx.now)
-    if (ranking) ranked.push({ ...ranking, entry, history })
+    if (ranking) ranked.push({ ranking, entry, history })
   }
-  ranked.sort((a, b) => b.score - a.score)
+  ranked.sort((a, b) => b.ranking.score - a.ranking.score)
 
   const earliest = addMinutes(ctx.now, LEAD_MINUTES)
   const busy: TimeRange[] = ahead
@@ -129,7 +136,8 @@ export async function suggest(
   const chosen: Recommendation[] = []
   for (const each of ranked) {
     if (chosen.length === MAX_RECOMMENDATIONS) break
-    const { entry, score, basis, history, thing } = each
+    const { entry, history } = each
+    const { score, basis, thing } = each.ranking
     const offer = await entry.offer(ctx, { habit: history?.habit ?? entry.commonHabit, suits })
     if (!offer) continue
     // Taking every recommendation must not clash either.

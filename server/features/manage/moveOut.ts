@@ -13,17 +13,12 @@ import { transaction } from '@/server/core/context'
 import type { Context } from '@/server/core/context'
 import { publish } from '@/server/core/events'
 import { enforce, found } from '@/server/core/refusal'
-import { diarySources } from '@/server/features/home/sources'
+import { listedItems } from '@/server/features/home/sources'
 import { endHousehold, removeFromHousehold } from '@/server/features/household/service'
 
 import { peopleOf } from './units'
 
-const diaryOf = prepared<{ listings: DiaryItemBase[][] }>(
-  sql`select json_build_array(${sql.join(
-    Object.values(diarySources).map((source) => source.listing),
-    sql`, `
-  )}) as listings`
-)
+const diaryOf = prepared<{ listed: DiaryItemBase[] }>(sql`select ${listedItems} as listed`)
 
 async function lockHousehold(
   ctx: Context,
@@ -52,8 +47,8 @@ async function itemsAhead(
   const items = new Map<string, AffectedItem>()
   // Nobody's diary comes first, which gives what belongs to the household as a whole.
   for (const { id: userId, name: who } of [{ id: null, name: '' }, ...people]) {
-    const { listings } = only(await diaryOf(ctx.db, { userId, householdId, now, dayStart }))
-    for (const item of listings.flat()) {
+    const { listed } = only(await diaryOf(ctx.db, { userId, householdId, now, dayStart }))
+    for (const item of listed) {
       const isAhead = item.status !== 'cancelled' && (item.open || (item.end ?? item.start) > now)
       if (isAhead && !items.has(item.id)) items.set(item.id, { ...item, who })
     }
