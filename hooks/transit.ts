@@ -26,7 +26,7 @@ export function useDepartures(location: PermissionState | undefined): Read<Depar
   })
   const { refetch } = read
   useEffect(() => {
-    if (isShown) void refetch({ cancelRefetch: false })
+    if (isShown) void refetch()
   }, [isShown, location, refetch])
   return read
 }

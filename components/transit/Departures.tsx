@@ -9,7 +9,7 @@ import type { DepartureBoard } from '@/domain/contracts/transit'
 import { NEARBY_METRES } from '@/domain/rules/transit'
 import { formatTime, joinParts } from '@/domain/rules/wording'
 import { useViewpoint } from '@/hooks/clock'
-import { countdown, momentLabel } from '@/utils/when'
+import { countdown, pastLabel } from '@/utils/when'
 
 const FIRST_SHOWN = 4
 
@@ -33,7 +33,7 @@ export function Departures({
       <Text variant="detail">
         {joinParts(
           near === 'you' ? 'Near you' : 'Near the building',
-          `As of ${momentLabel(asOf, view)}`
+          `as of ${pastLabel(asOf, view)}`
         )}
       </Text>
       {ahead.length === 0 && (

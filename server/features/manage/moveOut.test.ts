@@ -70,7 +70,45 @@ test('the old household’s tokens and sockets are dead', async () => {
   )
 })
 
+async function grantAccess() {
+  const [door] = (await owner.get('/access-points')).items
+  const accessPointIds = [door.id]
+  const pass = await member.post('/passes', {
+    guestName: 'Sam',
+    from: ny('01-06 08:00'),
+    to: ny('01-07 08:00'),
+    accessPointIds
+  })
+  const keycard = await owner.post('/keycards', {
+    entryId: (await owner.find('/household/entries', 'Jo Park')).id,
+    weekdays: [3],
+    startTime: '07:00',
+    endTime: '18:00',
+    expiresOn: '2027-06-01',
+    cardNumber: 'MOVEOUT1',
+    accessPointIds
+  })
+  return { door, pass, keycard }
+}
+
+test('the old household’s passes and keycards are dead', async () => {
+  const { door, pass, keycard } = await grantAccess()
+  const scanAll = () =>
+    Promise.all(
+      [pass.code, keycard.code, keycard.cardNumber].map((code) =>
+        desk.post('/gate/scan', { code, accessPointId: door.id })
+      )
+    )
+  expect(idsOf((await desk.get(`${path}/move-out`)).cancelled)).toContain(pass.id)
+  expect(await scanAll()).toMatchObject(Array(3).fill({ admitted: true }))
+
+  await desk.post(`${path}/move-out`)
+
+  expect(await scanAll()).toMatchObject(Array(3).fill({ admitted: false }))
+})
+
 test('the next household reads nothing of the last', async () => {
+  const { pass, keycard } = await grantAccess()
   await logParcel()
   const { items } = await owner.get('/home')
   await desk.post(`${path}/move-out`)
@@ -86,11 +124,15 @@ test('the next household reads nothing of the last', async () => {
     '/parcels',
     '/reservations',
     '/service-requests',
-    '/household/entries'
+    '/household/entries',
+    '/passes',
+    '/keycards'
   ])
     expect([list, (await next.get(list)).items]).toEqual([list, []])
   for (const { kind, id } of items)
     expect([kind, (await next.send('GET', `/diary/${kind}/${id}`)).status]).toEqual([kind, 404])
+  for (const record of [`/passes/${pass.id}`, `/keycards/${keycard.id}`])
+    expect((await next.send('GET', record)).status).toBe(404)
 })
 
 test('a tenant’s move-out leaves the owner who lives elsewhere', async () => {
