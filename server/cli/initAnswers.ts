@@ -15,14 +15,14 @@ export const questions = {
   country: 'Its country, as two letters such as US or GB',
   'time-zone': 'Its time zone, such as America/New_York',
   currency: 'Its currency, such as USD',
-  locale: 'How times and prices are written, such as en-US',
+  locale: 'How times and prices are written, such as en-US (may be left empty)',
   position: 'Its latitude and longitude, such as 40.7411,-73.9897',
   'desk-phone': "The front desk's phone number",
   'manager-name': "The first manager's name",
   manager: 'The email or phone with which the manager signs in'
 }
 
-export type Answers = { building: Building; manager: Contact & { name: string } }
+export type Manager = Contact & { name: string }
 
 const name = requiredText(100, 'Enter a name.')
 const country = z
@@ -74,54 +74,60 @@ function phoneOf(typed: string, phoneCountry: string): string {
 const messageOf = (error: unknown): string | undefined =>
   (error instanceof z.ZodError ? error.issues[0] : (error as Error))?.message
 
-/** Takes each answer from its option, and at a terminal asks for the rest. */
-export async function gatherAnswers(options: Invocation['options']): Promise<Answers> {
-  const missing = Object.keys(questions).filter(
-    (key) => key !== 'locale' && options[key] === undefined
-  )
-  if (!atTerminal && missing.length > 0)
-    throw new Error(
-      `Missing: ${missing.map((key) => `--${key}`).join(', ')}. Add --help to see what they are.`
-    )
+type Question = keyof typeof questions
+type Options = Invocation['options']
 
-  async function answer<Value>(
-    key: keyof typeof questions,
-    parse: (typed: string) => Value,
-    usual = ''
-  ): Promise<Value> {
-    const asks = options[key] === undefined && missing.length > 0
-    for (;;) {
-      const typed = asks
-        ? await ask(`${questions[key]}${usual && ` [${usual}]`}:`)
-        : String(options[key] ?? '')
-      try {
-        return parse(typed || usual)
-      } catch (error) {
-        if (!asks) throw new Error(`--${key}: ${messageOf(error)}`)
-        console.log(`  ${messageOf(error)}`)
-      }
-    }
-  }
+/** The answers that describe the building, as the fields that each one fills. */
+const buildingFields = {
+  name: (typed) => ({ name: name.parse(typed) }),
+  country: (typed) => ({ phoneCountry: country.parse(typed) }),
+  'time-zone': (typed) => ({ timeZone: timeZoneOf(typed) }),
+  currency: (typed) => ({ currency: currency.parse(typed) }),
+  locale: (typed, { phoneCountry }) => ({ locale: localeOf(typed || `en-${phoneCountry}`) }),
+  position(typed) {
+    const [lat, lng] = position.parse(typed.split(','))
+    return { lat, lng }
+  },
+  'desk-phone': (typed, { phoneCountry }) => ({ deskPhone: phoneOf(typed, phoneCountry) })
+} satisfies Partial<Record<Question, (typed: string, soFar: Building) => Partial<Building>>>
+const buildingQuestions = Object.keys(buildingFields) as (keyof typeof buildingFields)[]
 
-  const buildingName = await answer('name', name.parse)
-  const phoneCountry = await answer('country', country.parse)
-  return {
-    building: {
-      name: buildingName,
-      phoneCountry,
-      timeZone: await answer('time-zone', timeZoneOf),
-      currency: await answer('currency', currency.parse),
-      locale: await answer('locale', localeOf, `en-${phoneCountry}`),
-      ...(await answer('position', (typed) => {
-        const [lat, lng] = position.parse(typed.split(','))
-        return { lat, lng }
-      })),
-      deskPhone: await answer('desk-phone', (typed) => phoneOf(typed, phoneCountry)),
-      isDemo: false
-    },
-    manager: {
-      name: await answer('manager-name', name.parse),
-      ...(await answer('manager', (typed) => parseContact(typed, phoneCountry)))
+/** Takes the option if it is given, and otherwise asks until the answer is good. */
+async function answer<Value>(
+  options: Options,
+  key: Question,
+  parse: (typed: string) => Value
+): Promise<Value> {
+  const asks = options[key] === undefined
+  if (asks && !atTerminal)
+    throw new Error(`--${key} is missing. Add --help to see all the options.`)
+  for (;;) {
+    const typed = asks ? await ask(`${questions[key]}:`) : String(options[key])
+    try {
+      return parse(typed)
+    } catch (error) {
+      if (!asks) throw new Error(`--${key}: ${messageOf(error)}`)
+      console.log(`  ${messageOf(error)}`)
     }
   }
 }
+
+/** For a `present` building, only the options that are given count. */
+export async function describeBuilding(options: Options, present?: Building): Promise<Building> {
+  const building = { isDemo: false, ...present } as Building
+  const given = present || atTerminal ? options : { locale: '', ...options }
+  for (const key of buildingQuestions.filter((each) => !present || each in options))
+    Object.assign(
+      building,
+      await answer<Partial<Building>>(given, key, (typed) => buildingFields[key](typed, building))
+    )
+  return building
+}
+
+export const describeManager = async (
+  options: Options,
+  { phoneCountry }: Building
+): Promise<Manager> => ({
+  name: await answer(options, 'manager-name', name.parse),
+  ...(await answer(options, 'manager', (typed) => parseContact(typed, phoneCountry)))
+})

@@ -7,7 +7,7 @@ import { readBuildingSettings, readDemoSettings } from '@/server/settings'
 import { scratchFolder } from '@/server/testing/commandLine'
 
 import { runCommandLine } from '.'
-import { gatherAnswers } from './initAnswers'
+import { describeBuilding, describeManager } from './initAnswers'
 
 const gateway = {
   GATEWAY_URL: 'https://gateway.example.com',
@@ -80,7 +80,10 @@ test.each([
     'manager-name': 'Ada',
     manager: 'ada@example.com'
   }
-  await expect(gatherAnswers({ ...options, [option]: value })).rejects.toThrow(`--${option}: `)
+  const given = { ...options, [option]: value }
+  await expect(
+    describeBuilding(given).then((building) => describeManager(given, building))
+  ).rejects.toThrow(`--${option}: `)
 })
 
 test('help describes a command, and stray words are refused', async () => {
