@@ -93,6 +93,16 @@ CREATE TABLE "units" (
 	"active" boolean DEFAULT true NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "crash_reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"message" text NOT NULL,
+	"stack" text NOT NULL,
+	"platform" text NOT NULL,
+	"app_version" text NOT NULL,
+	"fatal" boolean NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "menu_items" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"venue_id" uuid NOT NULL,
@@ -156,6 +166,15 @@ CREATE TABLE "recommendations" (
 	"history" jsonb,
 	"dismissed" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "recommendations_user_id_ref_id_pk" PRIMARY KEY("user_id","ref_id")
+);
+--> statement-breakpoint
+CREATE TABLE "household_invitations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"entry_id" uuid NOT NULL,
+	"target" text NOT NULL,
+	"invited_by" uuid NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "household_invitations_entryId_unique" UNIQUE("entry_id")
 );
 --> statement-breakpoint
 CREATE TABLE "blocks" (
@@ -440,6 +459,8 @@ ALTER TABLE "orders" ADD CONSTRAINT "orders_venue_id_venues_id_fk" FOREIGN KEY (
 ALTER TABLE "orders" ADD CONSTRAINT "orders_main_item_id_menu_items_id_fk" FOREIGN KEY ("main_item_id") REFERENCES "public"."menu_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "diary_changes" ADD CONSTRAINT "diary_changes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recommendations" ADD CONSTRAINT "recommendations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "household_invitations" ADD CONSTRAINT "household_invitations_entry_id_household_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."household_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "household_invitations" ADD CONSTRAINT "household_invitations_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -477,12 +498,14 @@ CREATE UNIQUE INDEX "access_points_name" ON "access_points" USING btree (lower("
 CREATE INDEX "session_tokens_session_id_index" ON "session_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "units_number" ON "units" USING btree (lower("number"));--> statement-breakpoint
+CREATE INDEX "crash_reports_created_at_index" ON "crash_reports" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "menu_items_venue_id_index" ON "menu_items" USING btree ("venue_id");--> statement-breakpoint
 CREATE INDEX "orders_user_id_for_time_index" ON "orders" USING btree ("user_id","for_time");--> statement-breakpoint
 CREATE INDEX "orders_for_time_index" ON "orders" USING btree ("for_time");--> statement-breakpoint
 CREATE INDEX "orders_pay_by_index" ON "orders" USING btree ("pay_by") WHERE "orders"."pay_by" is not null;--> statement-breakpoint
 CREATE INDEX "orders_open" ON "orders" USING btree ("user_id") WHERE "orders"."status" in ('placed', 'preparing', 'ready');--> statement-breakpoint
 CREATE INDEX "diary_changes_user_id_index" ON "diary_changes" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "household_invitations_target_index" ON "household_invitations" USING btree ("target");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "devices_session_id_index" ON "devices" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_index" ON "notifications" USING btree ("user_id","created_at");--> statement-breakpoint

@@ -1,2 +1,2 @@
-export { Unbuilt as HouseholdScreen } from '@/components/unbuilt'
-export { Unbuilt as HouseholdEntryScreen } from '@/components/unbuilt'
+export { HouseholdEntryScreen } from './HouseholdEntryScreen'
+export { HouseholdScreen } from './HouseholdScreen'

@@ -1,1 +1,2 @@
-export { Unbuilt as ProfileScreen } from '@/components/unbuilt'
+export { ChargesScreen } from './ChargesScreen'
+export { ProfileScreen } from './ProfileScreen'

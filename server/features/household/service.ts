@@ -2,14 +2,18 @@ import { and, eq, isNull } from 'drizzle-orm'
 
 import { householdEntries, households, users } from '@/db/schema/people'
 import type { Context } from '@/server/core/context'
-import { publish } from '@/server/core/events'
 import { runHook } from '@/server/core/feature'
 import { endSessions } from '@/server/features/auth/service'
 import { changeUser } from '@/server/features/people/service'
 
-/** Recommendations depend on pets and vehicles, so the household's lists follow the same event as Home. */
-export const householdChanged = (ctx: Context, householdId: string): void =>
-  publish(ctx, { household: householdId }, { type: 'diary.changed' })
+import { householdChanged } from './records'
+
+export { lockHousehold } from './records'
+
+export async function dropEntry(ctx: Context, id: string): Promise<void> {
+  await runHook(ctx, 'entryDeleted', { id })
+  await ctx.db.delete(householdEntries).where(eq(householdEntries.id, id))
+}
 
 /** Call inside a transaction. The user keeps their account, signed out and pending, and can join a household again. */
 export async function removeFromHousehold(
