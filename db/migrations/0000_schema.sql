@@ -93,6 +93,40 @@ CREATE TABLE "units" (
 	"active" boolean DEFAULT true NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "polls" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"question" text NOT NULL,
+	"options" text[] NOT NULL,
+	"closes_at" timestamp with time zone NOT NULL,
+	"tenants_may_vote" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "post_reports" (
+	"post_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	CONSTRAINT "post_reports_post_id_user_id_pk" PRIMARY KEY("post_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "posts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"topic" text DEFAULT 'notice' NOT NULL,
+	"author_id" uuid,
+	"thread_id" uuid,
+	"title" text DEFAULT '' NOT NULL,
+	"body" text NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"active_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "votes" (
+	"poll_id" uuid NOT NULL,
+	"unit_id" uuid NOT NULL,
+	"option_index" integer NOT NULL,
+	CONSTRAINT "votes_poll_id_unit_id_pk" PRIMARY KEY("poll_id","unit_id")
+);
+--> statement-breakpoint
 CREATE TABLE "crash_reports" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"message" text NOT NULL,
@@ -147,6 +181,43 @@ CREATE TABLE "venues" (
 	"delivery_fee" integer NOT NULL,
 	"active" boolean DEFAULT true NOT NULL,
 	"version" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "event_bookings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"event_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"spots" integer NOT NULL,
+	"status" text NOT NULL,
+	"end" timestamp with time zone NOT NULL,
+	"remind_at" timestamp with time zone,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "event_bookings_eventId_userId_unique" UNIQUE("event_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"title" text NOT NULL,
+	"kind" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"place" text DEFAULT '' NOT NULL,
+	"start" timestamp with time zone NOT NULL,
+	"end" timestamp with time zone NOT NULL,
+	"capacity" integer NOT NULL,
+	"booked" integer DEFAULT 0 NOT NULL,
+	"cancel_reason" text,
+	"current" boolean DEFAULT true NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "events_within_capacity" CHECK ("events"."booked" between 0 and "events"."capacity")
+);
+--> statement-breakpoint
+CREATE TABLE "invites" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"event_id" uuid NOT NULL,
+	"from_user_id" uuid NOT NULL,
+	"to_user_id" uuid NOT NULL,
+	"state" text DEFAULT 'sent' NOT NULL,
+	CONSTRAINT "invites_eventId_toUserId_unique" UNIQUE("event_id","to_user_id")
 );
 --> statement-breakpoint
 CREATE TABLE "diary_changes" (
@@ -452,11 +523,22 @@ ALTER TABLE "gate_devices" ADD CONSTRAINT "gate_devices_user_id_users_id_fk" FOR
 ALTER TABLE "gate_devices" ADD CONSTRAINT "gate_devices_access_point_id_access_points_id_fk" FOREIGN KEY ("access_point_id") REFERENCES "public"."access_points"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_tokens" ADD CONSTRAINT "session_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "post_reports" ADD CONSTRAINT "post_reports_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "post_reports" ADD CONSTRAINT "post_reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_thread_id_posts_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "votes" ADD CONSTRAINT "votes_poll_id_polls_id_fk" FOREIGN KEY ("poll_id") REFERENCES "public"."polls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "votes" ADD CONSTRAINT "votes_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "menu_items" ADD CONSTRAINT "menu_items_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_household_id_households_id_fk" FOREIGN KEY ("household_id") REFERENCES "public"."households"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_main_item_id_menu_items_id_fk" FOREIGN KEY ("main_item_id") REFERENCES "public"."menu_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_bookings" ADD CONSTRAINT "event_bookings_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_bookings" ADD CONSTRAINT "event_bookings_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_from_user_id_users_id_fk" FOREIGN KEY ("from_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_to_user_id_users_id_fk" FOREIGN KEY ("to_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "diary_changes" ADD CONSTRAINT "diary_changes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recommendations" ADD CONSTRAINT "recommendations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "household_invitations" ADD CONSTRAINT "household_invitations_entry_id_household_entries_id_fk" FOREIGN KEY ("entry_id") REFERENCES "public"."household_entries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -498,12 +580,22 @@ CREATE UNIQUE INDEX "access_points_name" ON "access_points" USING btree (lower("
 CREATE INDEX "session_tokens_session_id_index" ON "session_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "units_number" ON "units" USING btree (lower("number"));--> statement-breakpoint
+CREATE INDEX "polls_closes_at_index" ON "polls" USING btree ("closes_at");--> statement-breakpoint
+CREATE INDEX "posts_top_level" ON "posts" USING btree ("kind","active_at") WHERE "posts"."thread_id" is null;--> statement-breakpoint
+CREATE INDEX "posts_thread_id_created_at_index" ON "posts" USING btree ("thread_id","created_at");--> statement-breakpoint
+CREATE INDEX "posts_author_id_index" ON "posts" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "crash_reports_created_at_index" ON "crash_reports" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "menu_items_venue_id_index" ON "menu_items" USING btree ("venue_id");--> statement-breakpoint
 CREATE INDEX "orders_user_id_for_time_index" ON "orders" USING btree ("user_id","for_time");--> statement-breakpoint
 CREATE INDEX "orders_for_time_index" ON "orders" USING btree ("for_time");--> statement-breakpoint
 CREATE INDEX "orders_pay_by_index" ON "orders" USING btree ("pay_by") WHERE "orders"."pay_by" is not null;--> statement-breakpoint
 CREATE INDEX "orders_open" ON "orders" USING btree ("user_id") WHERE "orders"."status" in ('placed', 'preparing', 'ready');--> statement-breakpoint
+CREATE INDEX "event_bookings_user_id_end_index" ON "event_bookings" USING btree ("user_id","end");--> statement-breakpoint
+CREATE INDEX "event_bookings_reminders" ON "event_bookings" USING btree ("remind_at") WHERE "event_bookings"."remind_at" is not null;--> statement-breakpoint
+CREATE INDEX "events_end_index" ON "events" USING btree ("end");--> statement-breakpoint
+CREATE INDEX "events_title" ON "events" USING btree (lower("title"));--> statement-breakpoint
+CREATE INDEX "events_current" ON "events" USING btree ("end") WHERE "events"."current";--> statement-breakpoint
+CREATE INDEX "invites_unanswered" ON "invites" USING btree ("to_user_id") WHERE "invites"."state" = 'sent';--> statement-breakpoint
 CREATE INDEX "diary_changes_user_id_index" ON "diary_changes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "household_invitations_target_index" ON "household_invitations" USING btree ("target");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint

@@ -1,1 +1,5 @@
-export { Unbuilt as CommunityScreen } from '@/components/unbuilt'
+export { CommunityScreen } from './CommunityScreen'
+export { CommunityUpdateScreen } from './CommunityUpdateScreen'
+export { ForumThreadScreen } from './ForumThreadScreen'
+export { NewForumThreadScreen } from './NewForumThreadScreen'
+export { PollScreen } from './PollScreen'

@@ -1,1 +1,3 @@
-export { Unbuilt as EventsScreen } from '@/components/unbuilt'
+export { EventScreen } from './EventScreen'
+export { EventsScreen } from './EventsScreen'
+export { InviteToEventScreen } from './InviteToEventScreen'

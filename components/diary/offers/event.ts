@@ -1,3 +1,10 @@
-import { unbuiltOffer } from '@/components/unbuilt'
+import { changeSpots } from '@/hooks/events'
+import { go } from '@/lib/navigation'
 
-export const eventOffer = unbuiltOffer
+import type { Offer } from './offer'
+
+export const eventOffer: Offer = {
+  verb: 'Book',
+  accept: ({ refId }) => changeSpots(refId, { from: 0, to: 1 }),
+  open: ({ refId }) => go('Event', { id: refId })
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react'
+
+import { Button } from '@/components/common/Button'
+import { FormChips, FormField } from '@/components/common/FormField'
+import { Screen } from '@/components/common/Screen'
+import { updateInput, updateTopics } from '@/domain/contracts/community'
+import { sentenceCase } from '@/domain/rules/wording'
+import { publishUpdate } from '@/hooks/community'
+import { useSubmit } from '@/hooks/forms'
+import { replaceWith } from '@/lib/navigation'
+
+const topics = updateTopics.map((value) => ({ value, label: sentenceCase(value) }))
+
+export function ComposeUpdateScreen(): ReactElement {
+  const form = useSubmit({
+    schema: updateInput,
+    defaults: { topic: 'notice', title: '', body: '' },
+    send: publishUpdate,
+    onDone: ({ id }) => replaceWith('CommunityUpdate', { id })
+  })
+  return (
+    <Screen
+      problem={form.problem}
+      footer={
+        <Button
+          label="Publish and notify"
+          busyLabel="Publishing…"
+          busy={form.busy}
+          onPress={form.submit}
+        />
+      }>
+      <FormChips form={form} name="topic" label="Kind" options={topics} />
+      <FormField form={form} name="title" label="Title" />
+      <FormField
+        form={form}
+        name="body"
+        label="Announcement"
+        hint="Markdown works: # Heading, **bold**, - list, [words](https://…)."
+        multiline
+        style={{ minHeight: 220 }}
+      />
+    </Screen>
+  )
+}

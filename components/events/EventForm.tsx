@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react'
+
+import { Button } from '@/components/common/Button'
+import { Field } from '@/components/common/Field'
+import { FormChips, FormField, useBinding } from '@/components/common/FormField'
+import { Screen } from '@/components/common/Screen'
+import { eventInput } from '@/domain/contracts/eventBookings'
+import type { ListedEvent } from '@/domain/contracts/eventBookings'
+import { eventKindLabels, eventKinds } from '@/domain/rules/events'
+import { addDays, addMinutes, instantAt, minutesBetween } from '@/domain/rules/time'
+import type { Instant } from '@/domain/rules/time'
+import { useViewpoint } from '@/hooks/clock'
+import { saveEvent } from '@/hooks/events'
+import { useSubmit } from '@/hooks/forms'
+import { goBackTo } from '@/lib/navigation'
+
+import { FormMoment } from './FormMoment'
+
+const kinds = eventKinds.map((value) => ({ value, label: eventKindLabels[value] }))
+
+export function EventForm({ event }: { event?: ListedEvent }): ReactElement {
+  const { today, timeZone } = useViewpoint()
+  const evening = instantAt(addDays(today, 1), 18 * 60, timeZone)
+  const blank = {
+    title: '',
+    kind: 'inhouse' as const,
+    place: '',
+    description: '',
+    capacity: 20,
+    start: evening,
+    end: addMinutes(evening, 120)
+  }
+  const form = useSubmit({
+    schema: eventInput,
+    defaults: { ...(event ?? blank), reason: '' },
+    send: (values) => saveEvent(event?.id, values),
+    onDone: () => goBackTo('DeskEvents')
+  })
+  const capacity = useBinding({ form, name: 'capacity' })
+  const start = useBinding({ form, name: 'start' })
+  const end = useBinding({ form, name: 'end' })
+
+  function keepLength(newStart: Instant): void {
+    const minutes = minutesBetween(start.value, end.value)
+    if (minutes > 0) end.onChange(addMinutes(newStart, minutes))
+  }
+
+  return (
+    <Screen
+      problem={form.problem}
+      footer={<Button label="Save" busyLabel="Saving…" busy={form.busy} onPress={form.submit} />}>
+      <FormField form={form} name="title" label="Title" />
+      <FormChips form={form} name="kind" label="Kind" options={kinds} />
+      <FormField form={form} name="place" label="Where (optional)" icon="location-outline" />
+      <FormMoment form={form} name="start" label="Starts" onPick={keepLength} />
+      <FormMoment form={form} name="end" label="Ends" />
+      <Field
+        label="Spots"
+        icon="people-outline"
+        inputMode="numeric"
+        maxLength={5}
+        value={String(capacity.value || '')}
+        onChangeText={(typed) => capacity.onChange(Number(typed.replace(/\D/g, '')))}
+        error={capacity.error}
+      />
+      <FormField form={form} name="description" label="About (optional)" multiline />
+      {event && event.booked > 0 && (
+        <FormField
+          form={form}
+          name="reason"
+          label="Reason for a new time or place"
+          hint="Sent to everyone who has booked."
+        />
+      )}
+    </Screen>
+  )
+}

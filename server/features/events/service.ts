@@ -1,0 +1,1 @@
+export { inviteToEvent } from './invites'

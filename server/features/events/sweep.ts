@@ -1,0 +1,43 @@
+import { and, eq, lte, sql } from 'drizzle-orm'
+
+import { eventBookings, events, invites } from '@/db/schema/events'
+import { recommendations } from '@/db/schema/home'
+import { transaction } from '@/server/core/context'
+import type { Context } from '@/server/core/context'
+import { diaryChanged, remind } from '@/server/features/diary/service'
+
+import { eventDiary } from './diary'
+
+/** Drops what Home would otherwise go on reading for an event that is over or cancelled. */
+export async function retireEvent(ctx: Context, id: string): Promise<void> {
+  const lapsed = await ctx.db
+    .update(invites)
+    .set({ state: 'lapsed' })
+    .where(and(eq(invites.eventId, id), eq(invites.state, 'sent')))
+    .returning()
+  for (const { toUserId } of lapsed) diaryChanged(ctx, toUserId)
+  await ctx.db.delete(recommendations).where(eq(recommendations.refId, id))
+}
+
+async function retireEnded(ctx: Context): Promise<void> {
+  const ended = await ctx.db
+    .update(events)
+    .set({ current: false })
+    .where(and(sql`${events.current}`, lte(events.end, ctx.now)))
+    .returning({ id: events.id })
+  for (const { id } of ended) await retireEvent(ctx, id)
+}
+
+async function remindGuests(ctx: Context): Promise<void> {
+  const due = await ctx.db
+    .update(eventBookings)
+    .set({ remindAt: null })
+    .where(lte(eventBookings.remindAt, ctx.now))
+    .returning({ id: eventBookings.id })
+  for (const { id } of due) await remind(ctx, await eventDiary.read(ctx, id))
+}
+
+export async function sweepEvents(ctx: Context): Promise<void> {
+  await transaction(ctx, remindGuests)
+  await transaction(ctx, retireEnded)
+}
