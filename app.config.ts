@@ -63,6 +63,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: process.env.APP_ID ?? 'example.residence.concierge',
+    // Android's push token comes from the operator's own project.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // Libraries ask for these, and the app uses none of them.
     blockedPermissions: [
       'WRITE_CONTACTS',

@@ -35,7 +35,8 @@ const theme = {
 const stackOptions = {
   headerTitleAlign: 'center',
   headerBackButtonDisplayMode: 'minimal',
-  headerTintColor: colors.slate
+  headerTintColor: colors.slate,
+  headerTitleStyle: { fontFamily: 'System', fontWeight: '600' }
 } as const
 
 function linksOf({ tabPaths, routes }: Group): LinkConfig {

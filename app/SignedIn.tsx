@@ -5,6 +5,7 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 
 import { CallOverlay } from '@/components/calls/CallOverlay'
 import type { User } from '@/domain/contracts/auth'
+import { useServerProbe } from '@/hooks/connection'
 import { useOutboxDelivery } from '@/hooks/outbox'
 import { useRealtime } from '@/hooks/realtime'
 import { persistenceFor, queryClient } from '@/lib/cache'
@@ -36,6 +37,7 @@ function Person({ user }: { user: User }): ReactElement {
 }
 
 export function SignedIn({ account }: { account: Account }): ReactElement {
+  useServerProbe()
   const [persistence] = useState(() => persistenceFor(account))
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistence}>

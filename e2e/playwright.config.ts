@@ -12,6 +12,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
+  projects: [{ name: 'flows' }, { name: 'screenshots', testMatch: 'screenshots.ts' }],
   use: {
     ...phone,
     actionTimeout: 15_000,

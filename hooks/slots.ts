@@ -72,7 +72,7 @@ export type DayGrid = {
   seats: number[]
 }
 
-/** The picked day's slots, leaving out the caller's own booking `except`. */
+/** The picked day's slots, leaving out the caller's own hold and the booking `except`. */
 export function useDayGrid(
   { of, id, except }: { of: 'amenities' | 'services'; id: string; except?: string },
   { picked, range }: SlotChoice
@@ -80,7 +80,7 @@ export function useDayGrid(
   const { timeZone } = useViewpoint()
   const { data, error, dataUpdatedAt, refetch, isPlaceholderData } = useRead(
     `GET /${of}/:id/slots`,
-    { params: { id }, query: { date: picked.date, except } },
+    { params: { id }, query: { date: picked.date, except, ownHold: 'free' } },
     { keep: false, holdPrevious: true, refreshOn: ['catalog.changed'] }
   )
   // The last answer bridges a change of hold, but must not stand in for another day.

@@ -70,11 +70,13 @@ export const persistenceFor = (
 
 /** Refetches what is on screen, all of it or what `event` affects; the rest refetches when next shown. */
 export async function refresh(event?: EventType): Promise<void> {
-  const filter = {
-    predicate: ({ meta }: { meta?: { refreshOn?: EventType[] } }) =>
-      !event || meta?.refreshOn?.includes(event) === true
-  }
-  // A first load that is under way would otherwise be left to finish with the old state.
-  await queryClient.cancelQueries(filter)
-  await queryClient.invalidateQueries(filter)
+  const affected = queryClient
+    .getQueryCache()
+    .findAll({ predicate: ({ meta }) => !event || meta?.refreshOn?.includes(event) === true })
+  // A first load is not restarted, so it may come back with the state from before the change.
+  const loading = affected.filter(
+    ({ state }) => state.data === undefined && state.fetchStatus === 'fetching'
+  )
+  for (const queries of [affected, loading])
+    await queryClient.invalidateQueries({ predicate: (query) => queries.includes(query) })
 }

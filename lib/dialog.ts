@@ -7,7 +7,9 @@ export type Choice<Value> = {
   value: Value
   detail?: string
   icon?: IconName
+  /** Makes it a button; without one it is a row, which `danger` shows in red. */
   tone?: 'primary' | 'danger'
+  danger?: boolean
 }
 export type Question<Value> = {
   title: string

@@ -1,4 +1,7 @@
-import { afterAll, beforeAll, describe, expect, test } from 'vitest'
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest'
+
+import { rangeFrom } from '@/domain/rules/slots'
+import { addMinutes } from '@/domain/rules/time'
 
 import { ny, postgresUrl } from './testing'
 import { startProcess } from './testing/process'
@@ -71,6 +74,29 @@ describe.runIf(postgresUrl)('two processes on one PostgreSQL', () => {
     const { start, end } = await firstSlot()
     await via(0).post('/reservations', { amenityId, start, end, confirm: true })
     expect((await firstSlot()).free).toBe(false)
+  })
+
+  test('no booking made during a move-out outlives it', async () => {
+    const leaver = await servers[0].signIn('unit9a')
+    const desk = via(0, await servers[0].signIn('desk'))
+    const { id: amenityId } = await desk.find('/amenities', 'Game room')
+    const book = (index) =>
+      via(index, leaver).send('POST', '/reservations', {
+        amenityId,
+        ...rangeFrom(addMinutes(ny('02-01 10:00'), index * 1440), 60),
+        confirm: true
+      })
+    const bookings = Array.from({ length: 30 }, (_, index) => book(index))
+    await bookings[0]
+    await vi.waitUntil(
+      async () =>
+        (await desk.send('POST', `/households/${leaver.user.householdId}/move-out`)).status === 200,
+      { timeout: 60_000 }
+    )
+
+    const made = (await Promise.all(bookings)).filter(({ status }) => status === 201)
+    const after = await Promise.all(made.map(({ body }) => desk.get(`/reservations/${body.id}`)))
+    expect(tally(after.map(({ status }) => status))).toEqual({ cancelled: made.length })
   })
 
   test('of 50 parallel wrong codes, exactly 5 are compared', async () => {

@@ -5,6 +5,7 @@ import { Button } from '@/components/common/Button'
 import { FormChips, FormField } from '@/components/common/FormField'
 import { Notice } from '@/components/common/Notice'
 import { Screen } from '@/components/common/Screen'
+import { Invitations } from '@/components/household/Invitations'
 import { PendingAccountActions } from '@/components/household/PendingAccountActions'
 import { onboardingInput } from '@/domain/contracts/auth'
 import { useSubmit } from '@/hooks/forms'
@@ -32,6 +33,7 @@ export function OnboardingScreen(): ReactElement {
         title="Tell us who you are"
         detail={`The front desk at ${building.name} will link you to your unit.`}
       />
+      <Invitations />
       {user.name ? (
         <Notice message="Your account is not linked to a unit. Check the number and ask again." />
       ) : null}

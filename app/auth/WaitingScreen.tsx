@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { Welcome } from '@/components/auth/Welcome'
 import { Facts } from '@/components/common/Facts'
 import { Screen } from '@/components/common/Screen'
+import { Invitations } from '@/components/household/Invitations'
 import { PendingAccountActions } from '@/components/household/PendingAccountActions'
 import { DeskButton } from '@/components/messages/DeskButton'
 import { sentenceCase } from '@/domain/rules/wording'
@@ -18,6 +19,7 @@ export function WaitingScreen(): ReactElement {
         title="Waiting for the front desk"
         detail="Home opens by itself as soon as they have linked you to your unit."
       />
+      <Invitations />
       <Facts
         facts={[
           ['Status', 'Pending'],

@@ -26,7 +26,7 @@ export function AmenityForm({ amenity, date }: { amenity: Amenity; date?: string
   const { seated } = amenityCapacity(amenity)
   const choice = useSlotChoice(amenity, { date }, { keepsTime: false })
   const hold = useHold(amenity.id, seated ? null : choice.range)
-  const grid = useDayGrid({ of: 'amenities', id: amenity.id, except: hold.held?.id }, choice)
+  const grid = useDayGrid({ of: 'amenities', id: amenity.id }, choice)
   const form = useSubmit({
     schema: reservationDetails.omit({ seats: true }),
     defaults: { notes: '', cateringItems: [] },

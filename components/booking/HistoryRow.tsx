@@ -35,7 +35,7 @@ export function HistoryRow({ item, view }: Props): ReactElement {
       icon={icon}
       title={item.title}
       detail={joinParts(when, item.status === 'cancelled' && 'Cancelled', !isOver && detail)}
-      tag={again ? undefined : tag?.label}
+      tag={again ? undefined : tag}
       onPress={() => openItem(item)}
       trailing={cramped ? undefined : chip}>
       {cramped && chip && <View className="-mt-2 ml-[52px] items-start pb-1.5">{chip}</View>}

@@ -12,7 +12,8 @@ const style = {
   color: colors.slate,
   fontSize: '1rem',
   fontFamily: 'system-ui',
-  background: 'none'
+  background: 'none',
+  outline: 'none'
 }
 
 export function DateField({

@@ -62,7 +62,7 @@ export function QuestionDialog(): ReactElement | null {
   const { choices, answer, ...words } = question
   return (
     <Dialog {...words} onClose={() => answer(undefined)}>
-      {choices.map(({ label, value, detail, icon, tone }, index) =>
+      {choices.map(({ label, value, detail, icon, tone, danger }, index) =>
         tone ? (
           <Button
             key={index}
@@ -78,6 +78,7 @@ export function QuestionDialog(): ReactElement | null {
             title={label}
             detail={detail}
             icon={icon}
+            danger={danger}
             onPress={() => answer(value)}
           />
         )

@@ -25,7 +25,7 @@ export function Field({ label, icon, hint, error, ...input }: FieldProps): React
           placeholderTextColor={colors.muted}
           maxFontSizeMultiplier={2}
           textAlignVertical={input.multiline ? 'top' : 'center'}
-          className={`min-w-0 flex-1 px-1 text-base text-slate ${input.multiline ? 'min-h-24 py-4' : ''}`}
+          className={`min-w-0 flex-1 px-1 text-base text-slate web:outline-none ${input.multiline ? 'min-h-24 py-4' : ''}`}
           {...input}
         />
       </FieldBox>

@@ -39,7 +39,7 @@ export function FieldBox({
 }): ReactElement {
   return (
     <View
-      className={`min-h-14 flex-row gap-2 rounded-2xl border bg-white px-3 ${invalid ? 'border-danger' : 'border-outline'}`}>
+      className={`min-h-14 flex-row gap-2 rounded-2xl border bg-white px-3 web:ring-slate web:focus-within:ring-1 ${invalid ? 'border-danger' : 'border-outline'}`}>
       {icon && (
         <View className="h-14 justify-center">
           <Icon name={icon} color="muted" />

@@ -17,7 +17,9 @@ type Props = {
   icon?: IconName
   /** Shows the title's first letter in place of an icon. */
   initial?: boolean
-  tag?: string
+  tag?: string | { label: string; warning: boolean } | null
+  /** Shows the title in red, for a choice that cancels or deletes. */
+  danger?: boolean
   onPress?: PressHandler
   /** Controls or a value at the end, outside the row's own target. */
   trailing?: ReactNode
@@ -31,6 +33,7 @@ export function Row({
   icon,
   initial,
   tag,
+  danger,
   onPress,
   trailing,
   children
@@ -51,12 +54,12 @@ export function Row({
       )}
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text variant="strong" className="shrink">
+          <Text variant="strong" tone={danger ? 'danger' : 'slate'} className="shrink">
             {title}
           </Text>
           {tag ? (
             <View>
-              <Tag label={tag} />
+              <Tag {...(typeof tag === 'string' ? { label: tag } : tag)} />
             </View>
           ) : null}
         </View>

@@ -6,6 +6,7 @@ import { Text } from '@/components/common/Text'
 import { Touch } from '@/components/common/Touch'
 import type { PlainDate } from '@/domain/rules/time'
 import { countOf, dayOfMonth, formatLongDate, weekdayName } from '@/domain/rules/wording'
+import { useCramped } from '@/hooks/layout'
 import { haptics } from '@/lib/device/haptics'
 
 const MAX_DOTS = 3
@@ -18,6 +19,8 @@ type Props = {
 
 /** Seven days, with a dot for each item where they have a `count`. It scrolls sideways if they do not fit. */
 export function DayStrip({ days, selected, onSelect }: Props): ReactElement {
+  // Seven 44-point days need the screen's margins on a narrow phone.
+  const cramped = useCramped()
   const select = (date: PlainDate): void => {
     haptics.select()
     onSelect(date)
@@ -27,7 +30,7 @@ export function DayStrip({ days, selected, onSelect }: Props): ReactElement {
       horizontal
       showsHorizontalScrollIndicator={false}
       contentContainerClassName="grow"
-      className="grow-0 border-b border-hairline bg-white">
+      className={`grow-0 border-b border-hairline bg-white ${cramped ? '-mx-3' : ''}`}>
       <View role="tablist" className="grow flex-row py-2">
         {days.map(({ date, count }) => {
           const isSelected = date === selected

@@ -24,11 +24,7 @@ const MARGIN_WIDTH = 70
 const TILE_WITH_GAPS = 56
 
 async function showMenu(title: string, { when, actions }: Description): Promise<void> {
-  const choices = actions.map((action) => ({
-    label: action.label,
-    icon: action.icon,
-    value: action
-  }))
+  const choices = actions.map((action) => ({ ...action, value: action }))
   await (await choose({ title, message: when, choices }))?.run()
 }
 

@@ -17,7 +17,7 @@ export function HomeHeader({ view, unitNumber, unread, isNew }: Props): ReactEle
     <View className="flex-row items-center gap-1">
       <View className="flex-1">
         <Text variant="detail">
-          {joinParts(formatLongDate(view.today), unitNumber && `Unit ${unitNumber}`)}
+          {joinParts(formatLongDate(view.today), unitNumber && `Unit\u00a0${unitNumber}`)}
         </Text>
         <Text variant="title">
           {isNew ? 'Welcome home' : `Good ${partOfDay(wallClock(view.now, view.timeZone).minute)}`}

@@ -18,6 +18,7 @@ import type { Viewpoint } from '@/utils/when'
 import { presenterOf } from './kinds'
 import { ranks } from './presenter'
 import type { DiaryAction, Spotlight } from './presenter'
+import { moveAction } from './shared'
 
 /** An item as it reads at one moment. */
 export type Description = {
@@ -87,20 +88,23 @@ function tagOf(item: DiaryItem, view: Viewpoint): Description['tag'] {
   return label ? { label, warning: false } : null
 }
 
-function changeActions(item: DiaryItem, view: Viewpoint): DiaryAction[] {
-  if (!item.change) return []
-  const { pickAnotherTime } = presenterOf(item)
-  const actions: DiaryAction[] = [
-    { label: 'OK', icon: 'checkmark', inline: 'primary', run: () => acknowledgeChange(item) }
-  ]
-  if (pickAnotherTime)
-    actions.push({
-      label: 'Pick another time',
-      icon: 'time-outline',
-      inline: 'secondary',
-      run: () => pickAnotherTime(item, view)
-    })
-  return actions
+function actionsOf(item: DiaryItem, view: Viewpoint): DiaryAction[] {
+  const { actions, pickAnotherTime } = presenterOf(item)
+  const own = actions(item, view)
+  if (!item.change) return own
+  const ok: DiaryAction = {
+    label: 'OK',
+    icon: 'checkmark',
+    inline: 'primary',
+    run: () => acknowledgeChange(item)
+  }
+  if (!pickAnotherTime) return [ok, ...own]
+  const another: DiaryAction = {
+    ...moveAction(() => pickAnotherTime(item, view)),
+    label: 'Pick another time',
+    inline: 'secondary'
+  }
+  return [ok, another, ...own.filter(({ swipe }) => swipe !== another.swipe)]
 }
 
 export function describe(item: DiaryItem, view: Viewpoint): Description {
@@ -118,7 +122,7 @@ export function describe(item: DiaryItem, view: Viewpoint): Description {
     formerTime,
     tag,
     dimmed: !item.change && phaseOf(item, view.now) === 'past',
-    actions: [...changeActions(item, view), ...presenter.actions(item, view)],
+    actions: actionsOf(item, view),
     sentence: [item.title, when, status, detail.replaceAll(' · ', ', ')].filter(Boolean).join(', ')
   }
 }

@@ -62,6 +62,13 @@ export const calendarAction = (item: DiaryItem, view: Viewpoint): DiaryAction =>
   run: () => exportItem(item, view).catch(reportFailure)
 })
 
+export const moveAction = (run: () => void): DiaryAction => ({
+  label: 'Move',
+  icon: 'time-outline',
+  swipe: 'Move',
+  run
+})
+
 type Again = {
   price?: string
   book: (slot: OfferedSlot) => Promise<unknown>

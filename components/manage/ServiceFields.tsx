@@ -3,8 +3,8 @@ import type { ReactElement } from 'react'
 import { useController } from 'react-hook-form'
 
 import { ChipGroup } from '@/components/common/ChipGroup'
+import { FormAmount } from '@/components/common/FormAmount'
 import { FormField } from '@/components/common/FormField'
-import { FormAmount } from '@/components/dining/FormAmount'
 import type { ServiceInput } from '@/domain/contracts/manage'
 import type { Form } from '@/hooks/forms'
 

@@ -10,8 +10,12 @@ export const slot = z.object({
 })
 export type Slot = z.infer<typeof slot>
 
-/** `except` leaves out one of the caller's own bookings, which is being held or moved. */
-export const slotsQuery = z.object({ date: plainDate, except: id.optional() })
+/** `except` leaves out a booking that is being moved, and `ownHold=free` the caller's own hold. */
+export const slotsQuery = z.object({
+  date: plainDate,
+  except: id.optional(),
+  ownHold: z.literal('free').optional()
+})
 
 export const offeredSlot = z.object({ start: instant, end: instant, seats: z.array(z.int()) })
 export type OfferedSlot = z.infer<typeof offeredSlot>

@@ -3,7 +3,10 @@ import type { Job } from '@/server/jobs/outbox'
 
 import type { ActorContext, Context } from './context'
 
-/** Each runs inside the transaction of the change, before the record itself is changed. */
+/**
+ * Each runs inside the transaction of the change, before the record itself is changed. A preview
+ * rolls that back, so a hook touches only the database.
+ */
 export type Hooks = {
   /** A user stops belonging to a household: cancel what is ahead of them and end what they granted. */
   userLeft: (ctx: Context, user: { id: string; householdId: string }) => Promise<void>

@@ -5,7 +5,7 @@ import { id } from '@/domain/contracts/fields'
 import type { Route } from '@/domain/contracts/route'
 import { newContext, transaction } from '@/server/core/context'
 import type { Actor, ActorContext, Context, Runtime } from '@/server/core/context'
-import { actorByToken } from '@/server/features/auth/actors'
+import { actorByToken, holdMembership } from '@/server/features/auth/actors'
 
 import { authorise } from './access'
 import type { FileAnswer, Handlers } from './handlers'
@@ -54,10 +54,13 @@ function runOnce<Result>(
   work: (ctx: Context) => Promise<Result>
 ): Promise<Result> {
   const key = request.headers['idempotency-key']
-  if (typeof key !== 'string' || !request.actor) return transaction(ctx, work)
-  return transaction(ctx as ActorContext, (ctx) =>
-    idempotently(ctx, key, [request.method, request.url, request.body], () => work(ctx))
-  )
+  if (!request.actor) return transaction(ctx, work)
+  return transaction(ctx as ActorContext, async (ctx) => {
+    await holdMembership(ctx)
+    return typeof key === 'string'
+      ? idempotently(ctx, key, [request.method, request.url, request.body], () => work(ctx))
+      : work(ctx)
+  })
 }
 
 export function addRoutes(app: FastifyInstance, runtime: Runtime, handlers: Handlers): void {

@@ -78,7 +78,7 @@ describe('reading', () => {
     ['a.csv', HEADER, 'no rows'],
     ['a.csv', 'Unit,Phone,Mobile\n1A', '"Phone" and "Mobile"'],
     ['a.csv', `${HEADER}1A,1,"Al\n1B,1`, 'Row 2 cannot be read'],
-    ['a.xlsx', HEADER, 'cannot be opened'],
+    ['a.xlsx', 'PK\x03\x04 and then cut short', 'cannot be opened'],
     ['a.xls', '', 'Save the list as .xlsx']
   ])('an unusable %s says why', (name, content, cause) => {
     expect(() => read(content, name)).toThrow(cause)

@@ -26,7 +26,7 @@ export function VisitorsScreen(): ReactElement {
             initial
             title={pass.guestName}
             detail={when}
-            tag={tag?.label}
+            tag={tag}
             onPress={() => openItem(pass)}
           />
         )

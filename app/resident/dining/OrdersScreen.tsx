@@ -27,7 +27,7 @@ export function OrdersScreen(): ReactElement {
             icon={icon}
             title={when}
             detail={`${detail}\n${listLines(order)}`}
-            tag={order.status === 'delivered' ? undefined : tag?.label}
+            tag={order.status === 'delivered' ? undefined : tag}
             onPress={() => openItem(order)}
           />
         )

@@ -53,7 +53,7 @@ export function ParcelsScreen({ route }: ScreenProps<'Parcels'>): ReactElement {
             icon={icon}
             title={parcel.title}
             detail={joinParts(when, detail)}
-            tag={parcel.open ? tag?.label : undefined}
+            tag={parcel.open ? tag : undefined}
             onPress={() => openItem(parcel)}
           />
         )

@@ -41,7 +41,7 @@ export function CallCarScreen(): ReactElement {
             icon={icon}
             title={request.vehicleName}
             detail={joinParts(when, detail)}
-            tag={tag?.label}
+            tag={tag}
             onPress={() => openItem(request)}
           />
         )

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
 
 import { Button } from '@/components/common/Button'
+import { FormAmount } from '@/components/common/FormAmount'
 import { FormChips, FormField } from '@/components/common/FormField'
 import { Unloaded } from '@/components/common/ReadState'
 import { Screen } from '@/components/common/Screen'
-import { FormAmount } from '@/components/dining/FormAmount'
 import { retireDish } from '@/components/dining/retire'
 import { dishInput } from '@/domain/contracts/venues'
 import type { Dish } from '@/domain/contracts/venues'

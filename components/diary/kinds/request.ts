@@ -13,7 +13,7 @@ import type { Viewpoint } from '@/utils/when'
 
 import { ranks } from '../presenter'
 import type { DiaryAction, Presenter } from '../presenter'
-import { bookAgainAction, calendarAction, timedSpotlight } from '../shared'
+import { bookAgainAction, calendarAction, moveAction, timedSpotlight } from '../shared'
 
 const shortDate = (instant: string, view: Viewpoint): string =>
   formatShortDate(dateIn(instant, view.timeZone))
@@ -120,14 +120,9 @@ export const requestPresenter: Presenter<ServiceRequest> = {
       pickAnother: () => go('Service', { id: serviceId, like: item.id })
     })
     if (!isUnstarted(item.status)) return [again, ...seriesActions(item, view)]
-    const moveAction: DiaryAction = {
-      label: 'Move',
-      icon: 'time-outline',
-      swipe: 'Move',
-      run: () => move(item)
-    }
+
     return [
-      moveAction,
+      moveAction(() => move(item)),
       calendarAction(item, view),
       ...(item.series ? seriesActions(item, view) : [again]),
       ...cancelActions(item)

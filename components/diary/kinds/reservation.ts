@@ -6,8 +6,8 @@ import { formatSeats, joinParts } from '@/domain/rules/wording'
 import { cancelReservation, reserveNow } from '@/hooks/diaryCommands'
 import { go } from '@/lib/navigation'
 
-import type { DiaryAction, Presenter } from '../presenter'
-import { bookAgainAction, calendarAction, timedSpotlight } from '../shared'
+import type { Presenter } from '../presenter'
+import { bookAgainAction, calendarAction, moveAction, timedSpotlight } from '../shared'
 
 const detail = ({ seats, cateringItems, notes }: Reservation): string =>
   joinParts(formatSeats(seats), cateringItems.length > 0 && 'With catering') || notes
@@ -36,14 +36,9 @@ export const reservationPresenter: Presenter<Reservation> = {
       pickAnother: () => go('Amenity', { id: item.amenityId })
     })
     if (item.status !== 'confirmed' || item.end <= view.now) return [again]
-    const moveAction: DiaryAction = {
-      label: 'Move',
-      icon: 'time-outline',
-      swipe: 'Move',
-      run: () => move(item)
-    }
+
     return [
-      moveAction,
+      moveAction(() => move(item)),
       calendarAction(item, view),
       again,
       {

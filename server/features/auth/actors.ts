@@ -6,7 +6,8 @@ import { units } from '@/db/schema/building'
 import { users } from '@/db/schema/people'
 import { jsonRow, prepared } from '@/db/sql'
 import type { Prepared } from '@/db/sql'
-import type { Actor, Context } from '@/server/core/context'
+import type { Actor, ActorContext, Context } from '@/server/core/context'
+import { Refusal } from '@/server/core/refusal'
 import { digest } from '@/server/core/secrets'
 import { userFields, usersWithUnits } from '@/server/features/people/service'
 
@@ -26,3 +27,16 @@ export const actorByToken = async (ctx: Context, token: string): Promise<Actor |
 
 export const actorBySession = async (ctx: Context, sessionId: string): Promise<Actor | undefined> =>
   (await bySession(ctx.db, { sessionId }))[0]?.actor ?? undefined
+
+const lockMember = prepared(
+  sql`select 1 from ${users} where ${users.id} = ${sql.placeholder('id')} and ${users.householdId} = ${sql.placeholder('householdId')} for key share`
+)
+
+/** Keeps the actor in their household until the transaction ends, so that no write outlives a move-out. */
+export async function holdMembership({
+  db,
+  actor: { id, householdId }
+}: ActorContext): Promise<void> {
+  if (householdId && (await lockMember(db, { id, householdId })).length === 0)
+    throw new Refusal('unauthenticated', 'Sign in again to continue.')
+}

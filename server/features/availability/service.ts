@@ -15,10 +15,10 @@ import type { Capacity, Occupant, OpeningHours } from '@/domain/rules/slots'
 import { dateIn, dayRange, instantAt, minutesBetween, wallClock } from '@/domain/rules/time'
 import type { PlainDate, TimeRange } from '@/domain/rules/time'
 import { remember } from '@/server/core/context'
-import type { Context } from '@/server/core/context'
+import type { ActorContext, Context } from '@/server/core/context'
 import { Refusal } from '@/server/core/refusal'
 
-export type Booking = Occupant & { id: string }
+export type Booking = Occupant & { id: string; userId: string }
 
 /** An amenity or a service, as far as finding room in it goes. */
 export type Bookable = {
@@ -42,12 +42,14 @@ const without = (bookings: Booking[], id: string | undefined): Booking[] =>
   id ? bookings.filter((each) => each.id !== id) : bookings
 
 export async function dayGrid(
-  ctx: Context,
+  ctx: ActorContext,
   bookable: Bookable,
-  { date, except }: { date: PlainDate; except?: string }
+  { date, except, ownHold }: { date: PlainDate; except?: string; ownHold?: 'free' }
 ): Promise<Slot[]> {
   const day = await dayOf(ctx, bookable, date)
-  const bookings = without(day.bookings, except)
+  const bookings = without(day.bookings, except).filter(
+    (each) => !(ownHold && each.holdUntil && each.userId === ctx.actor.id)
+  )
   const isOpen = isWithinHorizon(date, ctx.now, ctx.building.timeZone)
   return day.slots.map((slot) => ({
     start: slot.start,

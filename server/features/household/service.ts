@@ -20,6 +20,8 @@ export async function removeFromHousehold(
   ctx: Context,
   user: { id: string; householdId: string }
 ): Promise<void> {
+  // Waits for the user's writes under way, so that the hooks see them; see `holdMembership`.
+  await ctx.db.select({ id: users.id }).from(users).where(eq(users.id, user.id)).for('update')
   await runHook(ctx, 'userLeft', user)
   await ctx.db
     .update(householdEntries)

@@ -1,7 +1,6 @@
 import { and, eq, isNull, sql } from 'drizzle-orm'
 
 import { units } from '@/db/schema/building'
-import { parcels } from '@/db/schema/parcels'
 import { households } from '@/db/schema/people'
 import { only, prepared } from '@/db/sql'
 import type { User } from '@/domain/contracts/auth'
@@ -64,17 +63,6 @@ function announce(ctx: Context): void {
 export async function moveOut(ctx: Context, id: string): Promise<void> {
   await lockHousehold(ctx, id)
   await endHousehold(ctx, id)
-  // Parcels wait at the desk for their owner; none may go up to the next household's door.
-  await ctx.db
-    .update(parcels)
-    .set({ handling: 'none', handlingStatus: null, updatedAt: ctx.now })
-    .where(
-      and(
-        eq(parcels.householdId, id),
-        eq(parcels.status, 'at_desk'),
-        eq(parcels.handling, 'deliver')
-      )
-    )
   announce(ctx)
 }
 

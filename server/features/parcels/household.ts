@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm'
+import { and, eq } from 'drizzle-orm'
 
 import { parcels } from '@/db/schema/parcels'
 import { only } from '@/db/sql'
@@ -6,7 +6,7 @@ import type { ExpectedParcelInput, Parcel } from '@/domain/contracts/parcels'
 import type { ParcelHandling } from '@/domain/contracts/vocabulary'
 import { BOOKING_HORIZON_DAYS, isWithinHorizon } from '@/domain/rules/slots'
 import { dateIn, dayRange } from '@/domain/rules/time'
-import type { HouseholdContext } from '@/server/core/context'
+import type { Context, HouseholdContext } from '@/server/core/context'
 import { enforce, Refusal } from '@/server/core/refusal'
 
 import { announce, changeParcel, lockParcels } from './changes'
@@ -72,4 +72,14 @@ export async function requestHandling(
     )
   }
   return changed
+}
+
+/** After a move-out parcels wait at the desk for their owner; none may go up to the next household's door. */
+export async function settleParcels(ctx: Context, household: { id: string }): Promise<void> {
+  const isTheirs = eq(parcels.householdId, household.id)
+  await ctx.db.delete(parcels).where(and(isTheirs, eq(parcels.status, 'expected')))
+  await ctx.db
+    .update(parcels)
+    .set({ handling: 'none', handlingStatus: null, updatedAt: ctx.now })
+    .where(and(isTheirs, eq(parcels.status, 'at_desk'), eq(parcels.handling, 'deliver')))
 }

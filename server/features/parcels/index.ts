@@ -10,7 +10,7 @@ import { implement, ok } from '@/server/http/handlers'
 
 import { correctUnit, logParcel, releaseParcels } from './desk'
 import { parcelDiary } from './diary'
-import { expectParcel, requestHandling, stopExpecting } from './household'
+import { expectParcel, requestHandling, settleParcels, stopExpecting } from './household'
 
 export const parcelsFeature: Feature = {
   routes: implement(parcelContract, {
@@ -53,8 +53,5 @@ export const parcelsFeature: Feature = {
     }),
     'POST /parcels/:id/unit': (ctx, { params, body }) => correctUnit(ctx, params.id, body.unitId)
   }),
-  householdEnded: async (ctx, household) =>
-    void (await ctx.db
-      .delete(parcels)
-      .where(and(eq(parcels.householdId, household.id), eq(parcels.status, 'expected'))))
+  householdEnded: settleParcels
 }

@@ -30,6 +30,7 @@ async function householdFor(
     .select()
     .from(units)
     .where(and(eq(units.id, unitId), eq(units.active, true)))
+    .for('share')
   const { number } = found(unit, 'unit')
   const [household] = householdId
     ? await ctx.db

@@ -39,7 +39,7 @@ export const lockService = async (ctx: Context, id: string): Promise<ServiceRow>
   )
 
 const bookingsOn = prepared<Booking>(sql`
-  select ${selectList({ id: serviceRequests.id, start: serviceRequests.start, end: serviceRequests.end, seats: sql`'{}'::int[]`, holdUntil: sql`null` })}
+  select ${selectList({ id: serviceRequests.id, userId: serviceRequests.userId, start: serviceRequests.start, end: serviceRequests.end, seats: sql`'{}'::int[]`, holdUntil: sql`null` })}
   from ${serviceRequests}
   where ${serviceRequests.serviceId} = ${sql.placeholder('id')} and ${serviceRequests.start} >= ${sql.placeholder('start')} and ${serviceRequests.start} < ${sql.placeholder('end')}
     and ${serviceRequests.status} <> 'cancelled'`)

@@ -68,6 +68,19 @@ test.each([
   }
 )
 
+test('a date that the resident skips is named by the series until it is restored', async () => {
+  const { created } = await fourThursdays()
+  const seriesNow = async () => (await me.get(`/service-requests/${created[3].id}`)).series
+  await me.post(`/service-requests/${created[1].id}/cancel`)
+  expect(await seriesNow()).toMatchObject({
+    position: 3,
+    count: 3,
+    skipped: [{ slotStart: on('14') }]
+  })
+  await me.post('/service-requests/restore', { ids: [created[1].id] })
+  expect(await seriesNow()).toMatchObject({ position: 4, count: 4, skipped: [] })
+})
+
 test('an Undo that no longer fits names the date and restores nothing', async () => {
   const { created } = await fourThursdays()
   await me.post(`/service-requests/${created[0].id}/cancel`, { scope: 'all' })

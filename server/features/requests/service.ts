@@ -1,7 +1,7 @@
 import { and, eq, inArray } from 'drizzle-orm'
 import type { SQL } from 'drizzle-orm'
 
-import { serviceRequests } from '@/db/schema/requests'
+import { series, serviceRequests } from '@/db/schema/requests'
 import { only } from '@/db/sql'
 import type { ServiceRequest } from '@/domain/contracts/requests'
 import { isUnstarted, nextRequestStatuses } from '@/domain/rules/requestStatus'
@@ -102,6 +102,22 @@ async function cancel(
   )
 }
 
+/** Names the request's date among its series' skipped ones; with no reason, takes it off again. */
+async function markSkipped(
+  ctx: Context,
+  { seriesId, start }: Row,
+  reason: string | null
+): Promise<void> {
+  if (!seriesId) return
+  const isItsSeries = eq(series.id, seriesId)
+  const skipped = only(await ctx.db.select().from(series).where(isItsSeries)).skipped.filter(
+    ({ slotStart }) => slotStart !== start
+  )
+  if (reason) skipped.push({ slotStart: start, reason })
+  skipped.sort((a, b) => a.slotStart.localeCompare(b.slotStart))
+  await ctx.db.update(series).set({ skipped }).where(isItsSeries)
+}
+
 export async function cancelRequest(
   ctx: ActorContext,
   id: string,
@@ -130,6 +146,8 @@ export async function cancelRequest(
       (scope === 'one' ? tooLate(chosen) : 'This series has no upcoming dates.')
   )
   for (const row of rows) await cancel(ctx, { service, row }, { reason, restorable: !reason })
+  if (scope === 'one' && rows.length > 0)
+    await markSkipped(ctx, chosen, reason ?? 'You skipped it.')
   return readAll(
     ctx,
     rows.map((row) => row.id)
@@ -154,6 +172,7 @@ export async function restoreRequests(
         refusal.code,
         `${formatMoment(row.start, ctx.building)}: ${refusal.message}`
       )
+    await markSkipped(ctx, row, null)
     await change(ctx, row, {
       status: row.restoresTo,
       restoresTo: null,

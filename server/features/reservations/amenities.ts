@@ -30,7 +30,7 @@ export const lockAmenity = async (ctx: Context, id: string): Promise<AmenityRow>
 
 // Seats are claimed at Confirm, so a held reservation with seats takes up nothing.
 const bookingsOn = prepared<Booking>(sql`
-  select ${selectList({ id: reservations.id, start: reservations.start, end: reservations.end, seats: reservations.seats, holdUntil: reservations.holdUntil })}
+  select ${selectList({ id: reservations.id, userId: reservations.userId, start: reservations.start, end: reservations.end, seats: reservations.seats, holdUntil: reservations.holdUntil })}
   from ${reservations}
   where ${reservations.amenityId} = ${sql.placeholder('id')} and ${reservations.start} >= ${sql.placeholder('start')} and ${reservations.start} < ${sql.placeholder('end')}
     and (${reservations.status} = 'confirmed' or (${reservations.status} = 'held' and ${reservations.seats} = '{}'))`)

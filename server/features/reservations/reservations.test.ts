@@ -51,6 +51,8 @@ describe('slots', () => {
       false,
       409
     ])
+    const ownGrid = await me.get(`/amenities/${room.id}/slots?date=2027-01-12&ownHold=free`)
+    expect(ownGrid.items.every(({ free }) => free)).toBe(true)
     server.clock.advance(5)
     expect(await isFree('10:00')).toBe(true)
     expect((await me.send('POST', `/reservations/${hold.id}/confirm`)).body.code).toBe(
