@@ -1,1 +1,5 @@
-export const useUnreadMessages = (): number => 0
+import { useRead } from './queries'
+
+export const useUnreadMessages = (): number =>
+  useRead('GET /messages/unread', {}, { refreshOn: ['message.new', 'queue.changed'] }).data
+    ?.count ?? 0

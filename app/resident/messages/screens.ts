@@ -1,1 +1,5 @@
-export { Unbuilt as MessagesScreen } from '@/components/unbuilt'
+export { AskConciergeScreen } from './AskConciergeScreen'
+export { BlockedScreen } from './BlockedScreen'
+export { ConversationScreen } from './ConversationScreen'
+export { MessagesScreen } from './MessagesScreen'
+export { NewMessageScreen } from './NewMessageScreen'

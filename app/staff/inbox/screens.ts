@@ -1,1 +1,1 @@
-export { Unbuilt as InboxScreen } from '@/components/unbuilt'
+export { InboxScreen } from './InboxScreen'
