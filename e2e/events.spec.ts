@@ -55,8 +55,8 @@ test('staff add, move and cancel an event, and Home follows', async ({ phones, s
   const desk = await phones.open('desk', '/desk/events')
   await button(desk, 'New event').click()
   await desk.getByLabel('Title').fill('Chess club')
-  await desk.getByLabel('Starts at').fill('21:00')
-  await expect(desk.getByLabel('Ends at')).toHaveValue('23:00')
+  await desk.getByLabel('Start time').fill('21:00')
+  await expect(desk.getByLabel('End time')).toHaveValue('23:00')
   await button(desk, 'Save').click()
   await expect(text(desk, 'Tomorrow, 9:00 PM · 0 of 20 booked')).toBeVisible()
 
@@ -68,7 +68,7 @@ test('staff add, move and cancel an event, and Home follows', async ({ phones, s
   await expect(text(desk, '1 of 20 booked')).toBeVisible()
 
   await button(desk, /Chess club Tomorrow/).click()
-  await desk.getByLabel('Starts at').fill('20:00')
+  await desk.getByLabel('Start time').fill('20:00')
   await button(desk, 'Save').click()
   await expect(text(desk, 'Give the resident a reason.')).toBeVisible()
   await desk.getByLabel('Reason for a new time or place').fill('An early night')

@@ -4,17 +4,15 @@ import { Button } from '@/components/common/Button'
 import { Field } from '@/components/common/Field'
 import { FormChips, FormField, useBinding } from '@/components/common/FormField'
 import { Screen } from '@/components/common/Screen'
+import { MomentField, momentIn, toMoment } from '@/components/passes/MomentField'
 import { eventInput } from '@/domain/contracts/eventBookings'
 import type { ListedEvent } from '@/domain/contracts/eventBookings'
 import { eventKindLabels, eventKinds } from '@/domain/rules/events'
 import { addDays, addMinutes, instantAt, minutesBetween } from '@/domain/rules/time'
-import type { Instant } from '@/domain/rules/time'
 import { useViewpoint } from '@/hooks/clock'
 import { saveEvent } from '@/hooks/events'
 import { useSubmit } from '@/hooks/forms'
 import { goBackTo } from '@/lib/navigation'
-
-import { FormMoment } from './FormMoment'
 
 const kinds = eventKinds.map((value) => ({ value, label: eventKindLabels[value] }))
 
@@ -30,9 +28,16 @@ export function EventForm({ event }: { event?: ListedEvent }): ReactElement {
     start: evening,
     end: addMinutes(evening, 120)
   }
+  const initial = event ?? blank
+  const moment = momentIn(timeZone)
   const form = useSubmit({
-    schema: eventInput,
-    defaults: { ...(event ?? blank), reason: '' },
+    schema: eventInput.extend({ start: moment, end: moment }),
+    defaults: {
+      ...initial,
+      start: toMoment(initial.start, timeZone),
+      end: toMoment(initial.end, timeZone),
+      reason: ''
+    },
     send: (values) => saveEvent(event?.id, values),
     onDone: () => goBackTo('DeskEvents')
   })
@@ -40,9 +45,14 @@ export function EventForm({ event }: { event?: ListedEvent }): ReactElement {
   const start = useBinding({ form, name: 'start' })
   const end = useBinding({ form, name: 'end' })
 
-  function keepLength(newStart: Instant): void {
-    const minutes = minutesBetween(start.value, end.value)
-    if (minutes > 0) end.onChange(addMinutes(newStart, minutes))
+  /** The end moves with the start. */
+  function moveStart(typed: string): void {
+    const [from, to, moved] = [start.value, end.value, typed].map(
+      (each) => moment.safeParse(each).data
+    )
+    start.onChange(typed)
+    if (from && to && moved && from < to)
+      end.onChange(toMoment(addMinutes(moved, minutesBetween(from, to)), timeZone))
   }
 
   return (
@@ -52,8 +62,8 @@ export function EventForm({ event }: { event?: ListedEvent }): ReactElement {
       <FormField form={form} name="title" label="Title" />
       <FormChips form={form} name="kind" label="Kind" options={kinds} />
       <FormField form={form} name="place" label="Where (optional)" icon="location-outline" />
-      <FormMoment form={form} name="start" label="Starts" onPick={keepLength} />
-      <FormMoment form={form} name="end" label="Ends" />
+      <MomentField label="Start" min={today} {...start} onChange={moveStart} />
+      <MomentField label="End" min={today} {...end} />
       <Field
         label="Spots"
         icon="people-outline"

@@ -6,9 +6,9 @@ import { useWatch } from 'react-hook-form'
 
 import { Button } from '@/components/common/Button'
 import { Chip } from '@/components/common/Chip'
-import { FormChips, FormField } from '@/components/common/FormField'
+import { FormChips, FormField, useBinding } from '@/components/common/FormField'
 import { Screen } from '@/components/common/Screen'
-import { FormMoment } from '@/components/events/FormMoment'
+import { MomentField, momentIn, toMoment } from '@/components/passes/MomentField'
 import { pollInput } from '@/domain/contracts/community'
 import { MAX_OPTIONS, MIN_OPTIONS } from '@/domain/rules/polls'
 import { addDays, instantAt } from '@/domain/rules/time'
@@ -25,16 +25,17 @@ const voters = [
 export function ComposePollScreen(): ReactElement {
   const { today, timeZone } = useViewpoint()
   const form = useSubmit({
-    schema: pollInput,
+    schema: pollInput.extend({ closesAt: momentIn(timeZone) }),
     defaults: {
       question: '',
       options: ['', ''],
       tenantsMayVote: true,
-      closesAt: instantAt(addDays(today, 7), 20 * 60, timeZone)
+      closesAt: toMoment(instantAt(addDays(today, 7), 20 * 60, timeZone), timeZone)
     },
     send: openPoll,
     onDone: ({ id }) => replaceWith('Poll', { id })
   })
+  const closing = useBinding({ form, name: 'closesAt' })
   const options = useWatch({ control: form.control, name: 'options' })
   return (
     <Screen
@@ -68,7 +69,7 @@ export function ComposePollScreen(): ReactElement {
         )}
       </View>
       <FormChips form={form} name="tenantsMayVote" label="Who may vote" options={voters} />
-      <FormMoment form={form} name="closesAt" label="Closes" />
+      <MomentField label="Closing" min={today} {...closing} />
     </Screen>
   )
 }
