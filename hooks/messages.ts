@@ -21,7 +21,7 @@ const SEND = 'POST /conversations/:peerId/messages'
 export type QueuedMessage = OutboxEntry<typeof SEND>
 
 export const useConversations = (): PagedRead<Conversation> =>
-  useList('GET /conversations', {}, { refreshOn: ['message.new', 'queue.changed'] })
+  useList('GET /conversations', {}, { refreshOn: ['message.new', 'message.read'] })
 
 export const useCorrespondent = (peerId: string): Read<Correspondent> =>
   useRead('GET /conversations/:peerId', { params: { peerId } })

@@ -1,5 +1,5 @@
 import { useRead } from './queries'
 
 export const useUnreadMessages = (): number =>
-  useRead('GET /messages/unread', {}, { refreshOn: ['message.new', 'queue.changed'] }).data
-    ?.count ?? 0
+  useRead('GET /messages/unread', {}, { refreshOn: ['message.new', 'message.read'] }).data?.count ??
+  0

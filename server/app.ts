@@ -77,7 +77,7 @@ export async function buildApp(
     (request, body, done) => (body ? parseJson(request, body, done) : done(null, undefined))
   )
 
-  await addSecurityHeaders(app)
+  addSecurityHeaders(app)
   await app.register(swagger, {
     transform: jsonSchemaTransform,
     openapi: {

@@ -10,7 +10,7 @@ import type { Tab } from '../TabNavigator'
 
 import { accessRoutes } from './access/routes'
 import { bookingRoutes, moveRoutes } from './booking/routes'
-import { communityRoutes, threadRoutes } from './community/routes'
+import { threadRoutes } from './community/routes'
 import { diaryRoutes } from './diary/routes'
 import { diningRoutes } from './dining/routes'
 import { eventRoutes } from './events/routes'
@@ -50,7 +50,7 @@ export const residentGroup: Group = {
     ...accessRoutes,
     ...bookingRoutes,
     ...moveRoutes,
-    ...communityRoutes,
+
     ...threadRoutes,
     ...diaryRoutes,
     ...diningRoutes,

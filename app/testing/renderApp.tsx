@@ -47,6 +47,7 @@ export async function renderApp(answers = {}, user = resident) {
   const server = fakeServer({
     'GET /home': emptyHome,
     'GET /me': { user, building },
+    'GET /messages/unread': { count: 0 },
     'POST /devices': { ok: true },
     ...answers
   })

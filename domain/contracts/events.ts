@@ -15,6 +15,7 @@ export type ServerEvent =
   | { type: 'order.status'; id: string; status: string }
   | { type: 'invite.new'; id: string; eventId: string }
   | { type: 'message.new'; id: string; conversationId: string }
+  | { type: 'message.read' }
   | CallEvent
 
 export type EventType = ServerEvent['type']

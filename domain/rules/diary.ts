@@ -74,3 +74,8 @@ export const calendarKey = ({
   id: string
   refId: string | null
 }): string => ((kind === 'event' || kind === 'invite') && refId ? refId : id)
+
+export const calendarPlace = (
+  item: { kind: string; place?: string },
+  building: { name: string }
+): string => item.place || building.name

@@ -35,9 +35,6 @@ export const minutesBetween = (from: Instant, to: Instant): number =>
 
 export const overlaps = (a: TimeRange, b: TimeRange): boolean => a.start < b.end && b.start < a.end
 
-export const addDays = (date: PlainDate, days: number): PlainDate =>
-  toInstant(Date.parse(date) + days * DAY_MS).slice(0, 10)
-
 export const daysBetween = (from: PlainDate, to: PlainDate): number =>
   (Date.parse(to) - Date.parse(from)) / DAY_MS
 
@@ -47,42 +44,52 @@ export const weekdayOf = (date: PlainDate): number => new Date(date).getUTCDay()
 export const addCalendarMonths = (date: PlainDate, months: number): PlainDate =>
   formatISO(addMonths(new Date(`${date}T12:00`), months), { representation: 'date' })
 
-// Asking Intl for an offset is slow, and offsets change only on a quarter hour.
-const QUARTER_HOUR_MS = 15 * MINUTE_MS
-const MAX_KNOWN_OFFSETS = 50_000
-const knownOffsets = new Map<string, number>()
+const MAX_REMEMBERED = 20_000
 
-function offsetMs(moment: number, zone: string): number {
-  const key = zone + Math.floor(moment / QUARTER_HOUR_MS)
-  let offset = knownOffsets.get(key)
-  if (offset === undefined) {
-    if (knownOffsets.size >= MAX_KNOWN_OFFSETS) knownOffsets.clear()
-    offset = tzOffset(zone, new Date(moment)) * MINUTE_MS
-    knownOffsets.set(key, offset)
-  }
-  return offset
-}
-
-export function wallClock(instant: Instant, zone: string): WallClock {
-  const moment = Date.parse(instant)
-  const shifted = new Date(moment + offsetMs(moment, zone))
-  return {
-    date: shifted.toISOString().slice(0, 10),
-    minute: shifted.getUTCHours() * 60 + shifted.getUTCMinutes(),
-    weekday: shifted.getUTCDay()
+/** Asking Intl for an offset is slow, and the same few days are converted over and over. */
+function memory<Value>(): (key: string, compute: () => Value) => Value {
+  const known = new Map<string, Value>()
+  return (key, compute) => {
+    let value = known.get(key)
+    if (value === undefined) {
+      if (known.size >= MAX_REMEMBERED) known.clear()
+      known.set(key, (value = compute()))
+    }
+    return value
   }
 }
+const readings = memory<Readonly<WallClock>>()
+const instants = memory<Instant>()
+const dates = memory<PlainDate>()
+
+export const addDays = (date: PlainDate, days: number): PlainDate =>
+  dates(date + days, () => toInstant(Date.parse(date) + days * DAY_MS).slice(0, 10))
+
+const offsetMs = (moment: number, zone: string): number =>
+  tzOffset(zone, new Date(moment)) * MINUTE_MS
+
+export const wallClock = (instant: Instant, zone: string): Readonly<WallClock> =>
+  readings(instant.slice(0, 16) + zone, () => {
+    const moment = Date.parse(instant)
+    const shifted = new Date(moment + offsetMs(moment, zone))
+    return {
+      date: shifted.toISOString().slice(0, 10),
+      minute: shifted.getUTCHours() * 60 + shifted.getUTCMinutes(),
+      weekday: shifted.getUTCDay()
+    }
+  })
 
 export const dateIn = (instant: Instant, zone: string): PlainDate => wallClock(instant, zone).date
 
 /** A clock time that a change skips moves forward; a repeated one is the first. */
-export function instantAt(date: PlainDate, minute: number, zone: string): Instant {
-  const wall = Date.parse(date) + minute * MINUTE_MS
-  const before = offsetMs(wall - DAY_MS, zone)
-  const after = offsetMs(wall + DAY_MS, zone)
-  const fits = (offset: number): boolean => offsetMs(wall - offset, zone) === offset
-  return toInstant(wall - (before === after || fits(before) || !fits(after) ? before : after))
-}
+export const instantAt = (date: PlainDate, minute: number, zone: string): Instant =>
+  instants(date + minute + zone, () => {
+    const wall = Date.parse(date) + minute * MINUTE_MS
+    const before = offsetMs(wall - DAY_MS, zone)
+    const after = offsetMs(wall + DAY_MS, zone)
+    const fits = (offset: number): boolean => offsetMs(wall - offset, zone) === offset
+    return toInstant(wall - (before === after || fits(before) || !fits(after) ? before : after))
+  })
 
 export const dayRange = (date: PlainDate, zone: string): TimeRange => ({
   start: instantAt(date, 0, zone),

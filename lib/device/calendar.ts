@@ -3,7 +3,7 @@ import { Platform } from 'react-native'
 import * as Calendar from 'expo-calendar/legacy'
 
 import type { DiaryItem } from '@/domain/contracts/home'
-import { calendarKey } from '@/domain/rules/diary'
+import { calendarKey, calendarPlace } from '@/domain/rules/diary'
 import { addMinutes, dateIn } from '@/domain/rules/time'
 import { accountStorage } from '@/lib/accountStorage'
 import { currentAccount } from '@/lib/session'
@@ -44,7 +44,7 @@ export async function addToCalendar(item: DiaryItem): Promise<'added' | 'saved' 
         endDate: new Date(item.end ?? addMinutes(item.start, DEFAULT_MINUTES)),
         timeZone
       }
-  const entry = { title: item.title, location: building.name, allDay, ...times }
+  const entry = { title: item.title, location: calendarPlace(item, building), allDay, ...times }
 
   const storage = accountStorage(user.id)
   const key = `calendar:${calendarKey(item)}`

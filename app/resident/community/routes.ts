@@ -16,5 +16,3 @@ export const threadRoutes: Routes = {
   ForumThread: { title: 'Thread', path: 'community/threads/:id' },
   NewForumThread: { title: 'New thread', path: 'community/new-thread' }
 }
-
-export const communityRoutes: Routes = {}

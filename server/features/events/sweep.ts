@@ -1,10 +1,10 @@
 import { and, eq, lte, sql } from 'drizzle-orm'
 
 import { eventBookings, events, invites } from '@/db/schema/events'
-import { recommendations } from '@/db/schema/home'
 import { transaction } from '@/server/core/context'
 import type { Context } from '@/server/core/context'
 import { diaryChanged, remind } from '@/server/features/diary/service'
+import { forgetScores } from '@/server/features/recommendations/service'
 
 import { eventDiary } from './diary'
 
@@ -16,7 +16,7 @@ export async function retireEvent(ctx: Context, id: string): Promise<void> {
     .where(and(eq(invites.eventId, id), eq(invites.state, 'sent')))
     .returning()
   for (const { toUserId } of lapsed) diaryChanged(ctx, toUserId)
-  await ctx.db.delete(recommendations).where(eq(recommendations.refId, id))
+  await forgetScores(ctx, id)
 }
 
 async function retireEnded(ctx: Context): Promise<void> {

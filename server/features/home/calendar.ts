@@ -1,7 +1,7 @@
 import ical from 'ical-generator'
 
 import type { DiaryItem } from '@/domain/contracts/home'
-import { calendarKey } from '@/domain/rules/diary'
+import { calendarKey, calendarPlace } from '@/domain/rules/diary'
 import { dateIn } from '@/domain/rules/time'
 import type { Context } from '@/server/core/context'
 import type { FileAnswer } from '@/server/http/handlers'
@@ -14,7 +14,7 @@ export function calendarFile({ building, now }: Context, item: DiaryItem): FileA
     id: `${calendarKey(item)}@residence-concierge`,
     stamp: now,
     summary: item.title,
-    location: building.name,
+    location: calendarPlace(item, building),
     allDay,
     start: allDay ? dateIn(item.start, building.timeZone) : item.start,
     end: allDay ? null : item.end

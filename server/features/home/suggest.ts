@@ -96,7 +96,7 @@ function reasonFor(
   if (isFavourite) return `Most ${verb.past} in the last ${POPULAR_DAYS} days`
   if (!slot) return 'Available now'
   const { date, minute } = wallClock(slot.start, timeZone)
-  return `Open on ${weekdayName(date)} ${partOfDay(minute)}`
+  return `Available on ${weekdayName(date)} ${partOfDay(minute)}`
 }
 
 /** Ranks the whole catalog in memory, then looks for free slots only until it has three. */

@@ -131,5 +131,5 @@ export async function markRead(ctx: Context, thread: Thread, upTo: Instant): Pro
   const readers = audienceOf(thread)
   await withdrawNotices(ctx, readers, linkOf(thread))
   // What one of the staff has read is read for the whole desk.
-  if (readers === 'staff') publish(ctx, readers, { type: 'queue.changed' })
+  if (readers === 'staff') publish(ctx, readers, { type: 'message.read' })
 }

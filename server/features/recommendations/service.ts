@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm'
+import { eq, sql } from 'drizzle-orm'
 import type { SQL } from 'drizzle-orm'
 
 import type { Db } from '@/db/database'
@@ -66,4 +66,9 @@ export async function rescoreAll(ctx: Scope, source: SuggestionSource): Promise<
     sql`select distinct user_id, ref_id from (${source.uses}) uses`
   )
   for (const row of rows) await rescore(ctx, source, row.user_id, row.ref_id)
+}
+
+/** For something that can never be suggested again. */
+export async function forgetScores(ctx: Scope, refId: string): Promise<void> {
+  await ctx.db.delete(recommendations).where(eq(recommendations.refId, refId))
 }
