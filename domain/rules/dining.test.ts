@@ -35,15 +35,13 @@ test.each([
 })
 
 test('every time that is offered is still accepted 20 minutes later, across a clock change too', () => {
-  const hours = fc
-    .integer({ min: 0, max: 23 })
-    .chain((openHour) =>
-      fc.record({
-        name: fc.constant('Venue'),
-        openHour: fc.constant(openHour),
-        closeHour: fc.integer({ min: openHour + 1, max: 24 })
-      })
-    )
+  const hours = fc.integer({ min: 0, max: 23 }).chain((openHour) =>
+    fc.record({
+      name: fc.constant('Venue'),
+      openHour: fc.constant(openHour),
+      closeHour: fc.integer({ min: openHour + 1, max: 24 })
+    })
+  )
   fc.assert(
     fc.property(hours, fc.nat(5 * 1440), fc.nat(7), (venue, minutes, ahead) => {
       const now = addMinutes('2027-03-11T00:00:00.000Z', minutes)

@@ -61,13 +61,11 @@ async function readTrips(source: FeedSource): Promise<Map<string, Trip>> {
     })
   })
   await eachRow(source, 'frequencies.txt', 'optional', (row) => {
-    row
-      .reference('trip_id', trips, 'trips.txt')
-      .intervals.push({
-        start: row.time('start_time'),
-        end: row.time('end_time'),
-        headway: row.integer('headway_secs', 1)
-      })
+    row.reference('trip_id', trips, 'trips.txt').intervals.push({
+      start: row.time('start_time'),
+      end: row.time('end_time'),
+      headway: row.integer('headway_secs', 1)
+    })
   })
   return trips
 }

@@ -35,14 +35,12 @@ export function buildTimetable({ stops, trips, headsigns }: Network): Timetable 
   let lastSecond = 0
 
   for (const trip of trips) {
-    const calls = trip.calls
-      .takeSorted()
-      .map(([, stop, arrival, departure, headsign]) => ({
-        stop: served[stop],
-        arrival: orNull(arrival),
-        departure: orNull(departure),
-        headsign
-      }))
+    const calls = trip.calls.takeSorted().map(([, stop, arrival, departure, headsign]) => ({
+      stop: served[stop],
+      arrival: orNull(arrival),
+      departure: orNull(departure),
+      headsign
+    }))
     if (calls.length < 2) continue
     const seconds = departureSeconds(calls)
     if (!seconds)
