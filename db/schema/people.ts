@@ -93,5 +93,5 @@ export const charges = pgTable(
     reference: text().notNull().unique(),
     createdAt: instant().notNull()
   },
-  (table) => [index().on(table.householdId, table.createdAt)]
+  (table) => [index().on(table.householdId, table.createdAt), index().on(table.createdAt)]
 )

@@ -2,7 +2,10 @@ import { z } from 'zod'
 
 import { toInstant } from '../rules/time'
 
-export const id = z.uuid('That is not a valid id.')
+/** In lower case, as the database gives ids, so that `===` compares them. */
+export const requiredId = (whenWrong: string): z.ZodUUID => z.uuid(whenWrong).toLowerCase()
+
+export const id = requiredId('That is not a valid id.')
 
 export const instant = z.string().meta({ format: 'date-time' })
 

@@ -4,7 +4,7 @@ import { scanRefusals } from '../rules/grants'
 
 import { signedIn } from './auth'
 import { accessPoint } from './doors'
-import { done, id, instant, listOf, pageQuery, requiredText } from './fields'
+import { done, id, instant, listOf, pageQuery, requiredId, requiredText } from './fields'
 import type { Contract } from './route'
 
 export const MAX_SCANNED_LENGTH = 200
@@ -27,7 +27,7 @@ export type Verdict = z.infer<typeof verdict>
 
 export const pairingInput = z.object({
   name: requiredText(60, 'Name this device.'),
-  accessPointId: z.uuid('Choose a door.')
+  accessPointId: requiredId('Choose a door.')
 })
 export type PairingInput = z.infer<typeof pairingInput>
 

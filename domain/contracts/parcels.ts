@@ -9,6 +9,7 @@ import {
   notes,
   pageQuery,
   plainDate,
+  requiredId,
   requiredText,
   text
 } from './fields'
@@ -51,7 +52,7 @@ export const expectedParcelInput = z.object({
 export type ExpectedParcelInput = z.infer<typeof expectedParcelInput>
 
 export const intakeInput = z.object({
-  unitId: z.uuid('Choose a unit.'),
+  unitId: requiredId('Choose a unit.'),
   carrier,
   addressee: text(100).optional(),
   shelf: text(30).optional(),

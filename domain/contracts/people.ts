@@ -1,7 +1,7 @@
 import { z } from 'zod'
 
 import { user } from './auth'
-import { id, listOf, pageQuery, text } from './fields'
+import { id, listOf, pageQuery, requiredId, text } from './fields'
 import type { Contract } from './route'
 
 const unit = z.object({
@@ -19,7 +19,7 @@ const unit = z.object({
 export type Unit = z.infer<typeof unit>
 
 export const approvalInput = z.object({
-  unitId: z.uuid('Choose a unit.'),
+  unitId: requiredId('Choose a unit.'),
   role: z.enum(['resident', 'tenant']),
   /** The household to join; without it the user starts one. */
   householdId: id.optional(),

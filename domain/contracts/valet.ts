@@ -3,7 +3,7 @@ import { z } from 'zod'
 import { valetStatuses } from '../rules/valet'
 
 import { diaryItemBase } from './diaryItem'
-import { id, instant, instantInput, requiredText } from './fields'
+import { id, instant, instantInput, requiredId, requiredText } from './fields'
 import type { Contract } from './route'
 
 export const valetRequest = diaryItemBase.extend({
@@ -22,7 +22,7 @@ export const valetRequest = diaryItemBase.extend({
 export type ValetRequest = z.infer<typeof valetRequest>
 
 export const valetInput = z.object({
-  vehicleEntryId: z.uuid('Choose a vehicle.'),
+  vehicleEntryId: requiredId('Choose a vehicle.'),
   pickupPoint: requiredText(80, 'Say where to bring it.'),
   /** Without it, now. */
   at: instantInput.optional()

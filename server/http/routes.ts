@@ -5,6 +5,7 @@ import { id } from '@/domain/contracts/fields'
 import type { Route } from '@/domain/contracts/route'
 import { newContext, transaction } from '@/server/core/context'
 import type { Actor, ActorContext, Context, Runtime } from '@/server/core/context'
+import { Refusal } from '@/server/core/refusal'
 import { actorByToken, holdMembership } from '@/server/features/auth/actors'
 
 import { authorise } from './access'
@@ -16,6 +17,13 @@ declare module 'fastify' {
     actor: Actor | null
   }
 }
+
+const MAX_NESTING = 16
+
+const nestsDeeperThan = (levels: number, value: unknown): boolean =>
+  typeof value === 'object' &&
+  value !== null &&
+  (levels === 0 || Object.values(value).some((part) => nestsDeeperThan(levels - 1, part)))
 
 const errorBody = z.object({ code: z.string(), message: z.string(), field: z.string().optional() })
 
@@ -79,6 +87,8 @@ export function addRoutes(app: FastifyInstance, runtime: Runtime, handlers: Hand
         request.actor = authorise(await actorByToken(newContext(runtime), token), access)
       },
       preValidation: (request, _reply, next) => {
+        if (nestsDeeperThan(MAX_NESTING, request.body))
+          throw new Refusal('invalid_input', `A body nests at most ${MAX_NESTING} levels deep.`)
         if (route.body) request.body ??= {}
         next()
       },

@@ -19,7 +19,7 @@ export const doorNames = sql<
 export async function enforceOwnDoors(ctx: HouseholdContext, ids: string[]): Promise<void> {
   const own = new Set((await pointsOf(ctx)).map(({ id }) => id))
   enforce(
-    ids.some((id) => !own.has(id.toLowerCase())) && 'Choose only doors that you may open yourself.',
+    ids.some((id) => !own.has(id)) && 'Choose only doors that you may open yourself.',
     'accessPointIds'
   )
 }

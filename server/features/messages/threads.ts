@@ -46,17 +46,16 @@ export const isThread = ({ userId, otherId }: Thread): SQL | undefined =>
 
 /** The reader is always one of its sides, so nobody can name another's conversation. */
 export function threadOf(reader: Pick<User, 'id' | 'role'>, peerId: string): Thread {
-  const peer = peerId.toLowerCase()
   if (reader.role === 'staff')
     return {
-      userId: found(peer === DESK ? null : peer, 'conversation'),
+      userId: found(peerId === DESK ? null : peerId, 'conversation'),
       otherId: null,
       side: 'other'
     }
-  if (peer === DESK) return { userId: reader.id, otherId: null, side: 'user' }
-  return reader.id < peer
-    ? { userId: reader.id, otherId: peer, side: 'user' }
-    : { userId: peer, otherId: reader.id, side: 'other' }
+  if (peerId === DESK) return { userId: reader.id, otherId: null, side: 'user' }
+  return reader.id < peerId
+    ? { userId: reader.id, otherId: peerId, side: 'user' }
+    : { userId: peerId, otherId: reader.id, side: 'other' }
 }
 
 async function neighbourOf(ctx: Context, reader: User, peer: User): Promise<Correspondent> {
