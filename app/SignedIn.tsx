@@ -1,6 +1,7 @@
 import { useState } from 'react'
 import type { ReactElement } from 'react'
 
+import { useIsRestoring } from '@tanstack/react-query'
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client'
 
 import { CallOverlay } from '@/components/calls/CallOverlay'
@@ -36,16 +37,18 @@ function Person({ user }: { user: User }): ReactElement {
   )
 }
 
+/** Waits the moment that reading the cache takes, so that no skeleton flashes before it. */
+function Restored({ user }: { user: User }): ReactElement | null {
+  if (useIsRestoring()) return null
+  return user.role === 'gate' ? <GroupNavigator group={gateGroup} /> : <Person user={user} />
+}
+
 export function SignedIn({ account }: { account: Account }): ReactElement {
   useServerProbe()
   const [persistence] = useState(() => persistenceFor(account))
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistence}>
-      {account.user.role === 'gate' ? (
-        <GroupNavigator group={gateGroup} />
-      ) : (
-        <Person user={account.user} />
-      )}
+      <Restored user={account.user} />
     </PersistQueryClientProvider>
   )
 }

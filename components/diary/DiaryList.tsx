@@ -29,6 +29,8 @@ type Props = {
   top: ReactNode
 }
 
+// The first screenful in one layout pass, where the list would take two rows at a time.
+const firstDraw = { initialDrawBatchSize: 6 }
 const keyOf = (line: Line): string => line.key
 const typeOf = (line: Line): string => line.type
 
@@ -78,6 +80,7 @@ export function DiaryList({
             onShowAll={() => setUnfolded({ ...unfolded, allLater: true })}
           />
         )}
+        overrideProps={firstDraw}
         onScroll={onScroll}
         scrollEventThrottle={16}
         maintainVisibleContentPosition={stayAtOffset}

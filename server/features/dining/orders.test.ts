@@ -144,6 +144,9 @@ test('leaving cancels unstarted orders, and deletion erases the notes', async ()
 
 test('a dish is recommended from history, but not while ordered, sold out or retired', async () => {
   const titles = async () => (await dishesFor(tenant)).map(({ title }) => title)
+  // The tenant's other habits rank higher.
+  for (const { refType, refId } of (await tenant.get('/home')).recommendations)
+    await tenant.put(`/recommendations/${refType}/${refId}`, { dismissed: refType !== 'dish' })
   const [udon] = await dishesFor(tenant)
   expect(udon).toMatchObject({ title: 'Mushroom udon', basis: 'history', price: 1600 })
 
