@@ -17,7 +17,6 @@ import { gateRoutes } from './gate/routes'
 import { manageRoutes } from './manage/routes'
 import { deskParcelRoutes } from './parcels/routes'
 import { peopleRoutes } from './people/routes'
-import { queueRoutes } from './queue/routes'
 
 const tabs: Tab[] = [
   { name: 'Queue', path: '', icon: 'list', component: deferred('QueueScreen') },
@@ -36,7 +35,6 @@ export const staffGroup: Group = {
   Root: StaffTabs,
   tabPaths: pathsOf(tabs),
   routes: {
-    ...queueRoutes,
     ...deskParcelRoutes,
     ...peopleRoutes,
     ...gateRoutes,

@@ -34,7 +34,7 @@ export const stepsOf = (task: Task): TaskAction[] =>
         run: () =>
           command(
             () => setTaskStatus(task, status),
-            () => ({ title: `${task.title}: ${state}`, detail: whoseTask(task) })
+            () => ({ title: task.title, detail: joinParts(sentenceCase(status), whoseTask(task)) })
           )
       }
     })

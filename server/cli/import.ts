@@ -51,7 +51,7 @@ async function importList(
   if (!yes && !(atTerminal && /^y(es)?$/i.test(await ask('Import these? (yes/no)'))))
     return console.log('This was a preview. Add --yes to import.')
   refuseProblems(await attempt(true))
-  console.log('Imported. These people can sign in straight away.')
+  console.log('Imported. These people need no approval when they first sign in.')
 }
 
 async function importFeed(database: Database, { timeZone }: Building, name: string): Promise<void> {

@@ -4,18 +4,14 @@ import { View } from 'react-native'
 
 import { Button } from '@/components/common/Button'
 import { FormAmount } from '@/components/common/FormAmount'
-import { FormField, useBinding } from '@/components/common/FormField'
-import { Problem } from '@/components/common/Labelled'
+import { FormField } from '@/components/common/FormField'
 import { Unloaded } from '@/components/common/ReadState'
-import { Row } from '@/components/common/Row'
 import { Screen } from '@/components/common/Screen'
-import { Stepper } from '@/components/common/Stepper'
 import { retireVenue } from '@/components/dining/retire'
+import { FormHour } from '@/components/manage/FormInputs'
 import { venueInput } from '@/domain/contracts/venues'
 import type { Venue } from '@/domain/contracts/venues'
-import { formatMinute } from '@/domain/rules/wording'
 import { useSubmit } from '@/hooks/forms'
-import { useAccount } from '@/hooks/session'
 import { saveVenue, setVenueActive, useVenue } from '@/hooks/venues'
 import { goBackTo } from '@/lib/navigation'
 import type { ScreenProps } from '@/lib/navigation'
@@ -23,15 +19,12 @@ import type { ScreenProps } from '@/lib/navigation'
 const blank = { name: '', description: '', openHour: 9, closeHour: 21, deliveryFee: 0 }
 
 function VenueForm({ venue }: { venue?: Venue }): ReactElement {
-  const { locale } = useAccount().building
   const form = useSubmit({
     schema: venueInput,
     defaults: venue ?? blank,
     send: (values) => saveVenue(venue?.id, values),
     onDone: ({ id }) => goBackTo('ManageMenu', { id })
   })
-  const opens = useBinding({ form, name: 'openHour' })
-  const closes = useBinding({ form, name: 'closeHour' })
   return (
     <Screen
       problem={form.problem}
@@ -39,17 +32,8 @@ function VenueForm({ venue }: { venue?: Venue }): ReactElement {
       <FormField form={form} name="name" label="Name" autoCapitalize="words" />
       <FormField form={form} name="description" label="Description (optional)" />
       <View>
-        <Row
-          title="Opens"
-          detail={formatMinute(opens.value * 60, locale)}
-          trailing={<Stepper label="Opening hour" max={23} {...opens} />}
-        />
-        <Row
-          title="Closes"
-          detail={formatMinute(closes.value * 60, locale)}
-          trailing={<Stepper label="Closing hour" min={1} max={24} {...closes} />}
-        />
-        <Problem message={closes.error} />
+        <FormHour form={form} name="openHour" label="Opens" min={0} max={23} />
+        <FormHour form={form} name="closeHour" label="Closes" min={1} max={24} />
       </View>
       <FormAmount form={form} name="deliveryFee" label="Delivery fee" />
       {venue &&

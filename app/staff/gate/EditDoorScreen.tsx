@@ -76,14 +76,10 @@ function DoorForm({ door }: { door?: ManagedAccessPoint }): ReactElement {
       />
       {door && <Facts facts={[['Its id at the door controller', door.id]]} />}
       {door?.active === true && (
-        <Button label="Retire door" look="danger" onPress={() => offerRetiring(door)} />
+        <Button label="Retire this door" look="danger" onPress={() => offerRetiring(door)} />
       )}
       {door?.active === false && (
-        <Button
-          label="Bring back into use"
-          look="secondary"
-          onPress={() => setDoorActive(door, true)}
-        />
+        <Button label="Bring it back" look="secondary" onPress={() => setDoorActive(door, true)} />
       )}
     </Screen>
   )

@@ -6,6 +6,7 @@ import { Button } from '@/components/common/Button'
 import { ListScreen } from '@/components/common/ListScreen'
 import { Row } from '@/components/common/Row'
 import { iconOf } from '@/components/doors/wording'
+import { NotConnectedNotice } from '@/components/gate/NotConnectedNotice'
 import { useManagedDoors } from '@/hooks/doors'
 import { go } from '@/lib/navigation'
 
@@ -13,6 +14,7 @@ export function ManageDoorsScreen(): ReactElement {
   return (
     <ListScreen
       list={useManagedDoors()}
+      header={<NotConnectedNotice />}
       empty={{
         icon: 'key-outline',
         title: 'No doors yet',

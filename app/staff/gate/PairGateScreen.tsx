@@ -5,6 +5,7 @@ import { FormChips, FormField } from '@/components/common/FormField'
 import { Notice } from '@/components/common/Notice'
 import { Screen } from '@/components/common/Screen'
 import { doorOptions, WithDoors } from '@/components/doors/WithDoors'
+import { NotConnectedNotice } from '@/components/gate/NotConnectedNotice'
 import type { AccessPoint } from '@/domain/contracts/doors'
 import { pairingInput } from '@/domain/contracts/gate'
 import { useSubmit } from '@/hooks/forms'
@@ -27,6 +28,7 @@ function PairingForm({ doors }: { doors: AccessPoint[] }): ReactElement {
           onPress={form.submit}
         />
       }>
+      <NotConnectedNotice />
       <Notice message="This signs you out here. The device can then only scan codes and open its door, until you unpair it from another device." />
       <FormField
         form={form}

@@ -14,7 +14,7 @@ const sections = [
     isForManagers: false,
     links: [
       ['PendingUsers', 'Waiting to join', 'person-add-outline'],
-      ['AccessLog', 'Access log', 'time-outline'],
+      ['AccessLog', 'Access log', 'reader-outline'],
       ['Profile', 'Your profile', 'person-circle-outline']
     ]
   },

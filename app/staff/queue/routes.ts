@@ -1,3 +1,0 @@
-import type { Routes } from '@/lib/navigation'
-
-export const queueRoutes: Routes = {}
