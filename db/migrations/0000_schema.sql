@@ -661,6 +661,7 @@ CREATE INDEX "parcels_household_id_start_index" ON "parcels" USING btree ("house
 CREATE INDEX "parcels_open" ON "parcels" USING btree ("household_id") WHERE "parcels"."status" in ('expected', 'at_desk');--> statement-breakpoint
 CREATE INDEX "charges_household_id_created_at_index" ON "charges" USING btree ("household_id","created_at");--> statement-breakpoint
 CREATE INDEX "charges_created_at_index" ON "charges" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "charges_user_id_index" ON "charges" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "household_entries_household_id_index" ON "household_entries" USING btree ("household_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "households_current" ON "households" USING btree ("unit_id","lives_elsewhere") WHERE "households"."ended_at" is null;--> statement-breakpoint
 CREATE INDEX "users_household_id_index" ON "users" USING btree ("household_id");--> statement-breakpoint

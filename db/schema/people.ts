@@ -93,5 +93,9 @@ export const charges = pgTable(
     reference: text().notNull().unique(),
     createdAt: instant().notNull()
   },
-  (table) => [index().on(table.householdId, table.createdAt), index().on(table.createdAt)]
+  (table) => [
+    index().on(table.householdId, table.createdAt),
+    index().on(table.createdAt),
+    index().on(table.userId)
+  ]
 )

@@ -16,8 +16,8 @@ import type { Entry, Table } from './entry'
 import { at, day } from './scene'
 import type { Scene } from './scene'
 
-const event = {
-  title: 'Quiz night',
+const event = (scene: Scene) => ({
+  title: scene.unique('Quiz night '),
   kind: 'inhouse',
   description: 'Teams of four',
   place: 'Lobby',
@@ -25,8 +25,8 @@ const event = {
   end: at(9, 21),
   capacity: 20,
   reason: 'A new date'
-}
-const addEvent = ({ manager }: Scene) => manager.post('/events', event)
+})
+const addEvent = (scene: Scene) => scene.manager.post('/events', event(scene))
 const invite = async (scene: Scene) => {
   await scene.resident.patch('/me', { inDirectory: true })
   return scene.neighbour.post(`/events/${(await addEvent(scene)).id}/invites`, {
