@@ -117,3 +117,16 @@ test('a resident reports a reply, and staff remove it', async ({ phones }) => {
   await button(desk, /^Dismiss report/).click()
   await expect(text(desk, 'Nothing reported')).toBeVisible()
 })
+
+test('a reply to a long thread is brought into view', async ({ phones, server }) => {
+  const neighbour = await server.as('tenant')
+  const { id } = await neighbour.post('/threads', { title: 'Bikes', body: 'Where do they go?' })
+  for (let count = 1; count <= 55; count++)
+    await neighbour.post(`/threads/${id}/replies`, { body: `Thought ${count}` })
+
+  const page = await phones.open('new', `/community/threads/${id}`)
+  await page.getByLabel('Reply', { exact: true }).fill('In the garage')
+  await button(page, 'Send reply').click()
+  await expect(text(page, /^Noah Whitfield/)).toBeInViewport()
+  await expect(text(page, 'In the garage')).toBeInViewport()
+})

@@ -55,6 +55,8 @@ test('time moves by itself, offline: next, then now, then earlier today, then go
   await bookRoom(server, 'new', '01-06 10:00', '01-06 11:00')
   const page = await phones.open('new')
   await expect(nowCard(page)).toContainText('Meeting room')
+  // An answer still on its way would set the page's clock while it is being moved.
+  await page.waitForLoadState('networkidle')
   await page.context().setOffline(true)
 
   await phones.travelTo(ny('01-06 09:35'))

@@ -40,3 +40,15 @@ test('a car is called for later in building time, and cancelled', async ({ phone
   await button(page, 'Cancel request').click()
   await expect(text(page, /^Cancelled$/)).toBeVisible()
 })
+
+test('with no vehicle, adding one leads on to calling it', async ({ phones }) => {
+  const page = await phones.open('new')
+  await button(page, 'Call car').click()
+  await button(page, 'Add a vehicle').click()
+  await page.getByRole('textbox', { name: 'Name' }).fill('Red Mini')
+  await page.getByRole('textbox', { name: 'Plate' }).fill('ABC 123')
+  await button(page, 'Save').click()
+  await expect(page.getByRole('radio', { name: 'Red Mini' })).toBeChecked()
+  await button(page, 'Ask the valet').click()
+  await expect(button(page, 'Cancel request')).toBeVisible()
+})

@@ -14,10 +14,14 @@ import type { PagedRead, Read } from './queries'
 
 export type Doors = Answer<'GET /access-points'>
 
-export const useDoors = (): Read<Doors> =>
-  useRead('GET /access-points', {}, { refreshOn: ['catalog.changed'] })
+const live = { refreshOn: ['catalog.changed' as const] }
 
-export const readDoors = (): Promise<Doors> => readOnce('GET /access-points', {})
+export const useDoors = (): Read<Doors> => useRead('GET /access-points', {}, live)
+
+export const readDoors = (): Promise<Doors> => readOnce('GET /access-points', {}, live)
+
+/** So that Access has its buttons to show offline. If this fails, Access asks again. */
+export const storeDoors = (): void => void readDoors().catch(() => {})
 
 export const openDoor = ({ id, name }: AccessPoint): Promise<unknown> =>
   command(

@@ -22,7 +22,11 @@ type ReadOptions = {
 export type Read<Data> = Pick<UseQueryResult<Data>, 'data' | 'error' | 'dataUpdatedAt'> & {
   refetch: () => Promise<unknown>
 }
-export type PagedRead<Item> = Read<Item[]> & { loadMore: () => void; isLoadingMore: boolean }
+export type PagedRead<Item> = Read<Item[]> & {
+  loadMore: () => void
+  isLoadingMore: boolean
+  hasMore?: boolean
+}
 
 type ItemOf<Key extends ReadKey> = Answer<Key> extends { items: (infer Item)[] } ? Item : never
 
@@ -51,12 +55,14 @@ export function useRead<Key extends ReadKey>(
 /** For code outside a component: what `useRead` has for the same input, fetched if it has nothing fresh. */
 export const readOnce = <Key extends ReadKey>(
   route: Key,
-  input: Input<Key>
+  input: Input<Key>,
+  options: ReadOptions = {}
 ): Promise<Answer<Key>> =>
   queryClient.fetchQuery({
     queryKey: [route, input],
     queryFn: () => call(route, input) as Promise<Answer<Key>>,
-    staleTime: UNKEPT_MS
+    staleTime: UNKEPT_MS,
+    ...sharedOptions(options)
   })
 
 /** A list route, with its pages joined into one array. */
@@ -79,5 +85,13 @@ export function useList<Key extends ReadKey>(
   const { error, dataUpdatedAt, refetch, hasNextPage, isFetching, isFetchingNextPage } = pages
   const data = useMemo(() => pages.data?.pages.flatMap((page) => page.items), [pages.data])
   const loadMore = (): void => void (hasNextPage && !isFetching && pages.fetchNextPage())
-  return { data, error, dataUpdatedAt, refetch, loadMore, isLoadingMore: isFetchingNextPage }
+  return {
+    data,
+    error,
+    dataUpdatedAt,
+    refetch,
+    loadMore,
+    isLoadingMore: isFetchingNextPage,
+    hasMore: hasNextPage
+  }
 }

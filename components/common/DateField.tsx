@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useCallback, useEffect, useRef, useState } from 'react'
 import type { ReactElement } from 'react'
 
 import { Platform } from 'react-native'
@@ -52,7 +52,22 @@ export function DateField({
   const { locale } = useAccount().building
   const [isOpen, setOpen] = useState(false)
   const { icon, read, write } = modes[mode]
-  const date = value ? read(value) : new Date()
+  const [mountedAt] = useState(() => new Date())
+  const date = value ? read(value) : mountedAt
+
+  // Android's open dialog jumps back to `value` whenever it is given a new handler or a new value.
+  const latestOnChange = useRef(onChange)
+  useEffect(() => void (latestOnChange.current = onChange))
+  const close = useCallback(() => setOpen(false), [])
+  const pick = useCallback(
+    (_event: unknown, picked: Date) => {
+      // Android's picker is a dialog that closes itself; the iOS wheel stays while it is turned.
+      setOpen(Platform.OS === 'ios' && mode === 'time')
+      latestOnChange.current(write(picked))
+    },
+    [mode, write]
+  )
+
   const shown = !value
     ? 'Choose'
     : mode === 'date'
@@ -75,12 +90,8 @@ export function DateField({
           value={date}
           minimumDate={min ? read(min) : undefined}
           maximumDate={max ? read(max) : undefined}
-          onDismiss={() => setOpen(false)}
-          onValueChange={(_event, picked) => {
-            // Android's picker is a dialog that closes itself; the iOS wheel stays while it is turned.
-            setOpen(Platform.OS === 'ios' && mode === 'time')
-            onChange(write(picked))
-          }}
+          onDismiss={close}
+          onValueChange={pick}
         />
       )}
     </Labelled>

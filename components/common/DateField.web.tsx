@@ -11,7 +11,8 @@ const style = {
   padding: 4,
   color: colors.slate,
   fontSize: '1rem',
-  fontFamily: 'system-ui',
+  // What react-native-web gives all other text.
+  fontFamily: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
   background: 'none',
   outline: 'none'
 }

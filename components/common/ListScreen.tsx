@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react'
+import type { ReactElement, ReactNode, Ref } from 'react'
 
 import { View } from 'react-native'
 
 import { FlashList } from '@shopify/flash-list'
+import type { FlashListRef } from '@shopify/flash-list'
 
 import type { PagedRead, Read } from '@/hooks/queries'
 
@@ -19,6 +20,7 @@ type Props<Item> = Omit<FrameProps, 'children'> & {
   empty: EmptyProps
   /** Scrolls with the list, such as filters. */
   header?: ReactNode
+  listRef?: Ref<FlashListRef<Item>>
 }
 
 const keyOf = (item: { id: string }): string => item.id
@@ -31,11 +33,13 @@ export function ListScreen<Item extends { id: string }>({
   renderItem,
   empty,
   header,
+  listRef,
   ...frame
 }: Props<Item>): ReactElement {
   return (
     <Frame {...frame}>
       <FlashList
+        ref={listRef}
         data={list.data ?? []}
         keyExtractor={keyOf}
         renderItem={({ item }) => renderItem(item)}

@@ -5,7 +5,14 @@ import { View } from 'react-native'
 import { IconButton } from '@/components/common/IconButton'
 import { Text } from '@/components/common/Text'
 import { wallClock } from '@/domain/rules/time'
-import { formatLongDate, formatTime, joinParts, partOfDay } from '@/domain/rules/wording'
+import {
+  formatLongDate,
+  formatShortDate,
+  formatTime,
+  joinParts,
+  partOfDay
+} from '@/domain/rules/wording'
+import { useCramped } from '@/hooks/layout'
 import { go } from '@/lib/navigation'
 import { isAway } from '@/utils/when'
 import type { Viewpoint } from '@/utils/when'
@@ -13,11 +20,12 @@ import type { Viewpoint } from '@/utils/when'
 type Props = { view: Viewpoint; unitNumber: string | null; unread: number; isNew: boolean }
 
 export function HomeHeader({ view, unitNumber, unread, isNew }: Props): ReactElement {
+  const formatDate = useCramped() ? formatShortDate : formatLongDate
   return (
     <View className="flex-row items-center gap-1">
       <View className="flex-1">
         <Text variant="detail">
-          {joinParts(formatLongDate(view.today), unitNumber && `Unit\u00a0${unitNumber}`)}
+          {joinParts(formatDate(view.today), unitNumber && `Unit\u00a0${unitNumber}`)}
         </Text>
         <Text variant="title">
           {isNew ? 'Welcome home' : `Good ${partOfDay(wallClock(view.now, view.timeZone).minute)}`}

@@ -56,12 +56,12 @@ export function EntryCode({ noun, code, url, phone }: Props): ReactElement {
         icon="share-outline"
         onPress={() => shareLink().catch(reportFailure)}
       />
-      {phone ? (
+      {phone && draftText ? (
         <Button
           label="Send as a text"
           icon="chatbubble-outline"
           look="secondary"
-          onPress={() => draftText(phone, message).catch(reportFailure)}
+          onPress={() => draftText?.(phone, message).catch(reportFailure)}
         />
       ) : null}
       <Button

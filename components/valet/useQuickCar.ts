@@ -16,10 +16,16 @@ async function offerUsualCar(): Promise<void> {
   const [pickupPoint] = pickupPoints
   if (!vehicle) {
     if (
-      await confirm({ title: noVehicle.title, message: noVehicle.detail, label: noVehicle.action })
+      !(await confirm({
+        title: noVehicle.title,
+        message: noVehicle.detail,
+        label: noVehicle.action
+      }))
     )
-      addVehicle()
-    return
+      return
+    // Saving the vehicle then goes back to the form that calls it.
+    go('CallCar')
+    return addVehicle()
   }
   if (vehicle.called || !pickupPoint) return go('CallCar')
   const choice = await choose({

@@ -6,5 +6,7 @@ export async function shareText(message: string): Promise<'shared' | 'copied'> {
 }
 
 /** Opens a text message, ready to send. iOS reads the body after "&", and Android after "?". */
-export const draftText = (phone: string, message: string): Promise<void> =>
-  Linking.openURL(`sms:${phone}?&body=${encodeURIComponent(message)}`)
+export const draftText: ((phone: string, message: string) => Promise<void>) | null = (
+  phone,
+  message
+) => Linking.openURL(`sms:${phone}?&body=${encodeURIComponent(message)}`)

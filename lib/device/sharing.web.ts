@@ -15,5 +15,7 @@ export const shareText: typeof Phone.shareText = async (text) => {
   return 'shared'
 }
 
-export const draftText: typeof Phone.draftText = async (phone, message) =>
-  location.assign(`sms:${phone}?&body=${encodeURIComponent(message)}`)
+/** Null on a computer, where the link would most often do nothing. */
+export const draftText: typeof Phone.draftText = matchMedia('(pointer: coarse)').matches
+  ? async (phone, message) => location.assign(`sms:${phone}?&body=${encodeURIComponent(message)}`)
+  : null

@@ -6,6 +6,7 @@ import { ForumPost } from '@/components/community/ForumPost'
 import { Gone } from '@/components/community/Gone'
 import { QueuedPost } from '@/components/community/QueuedPost'
 import { ReplyBox } from '@/components/community/ReplyBox'
+import { useOwnReplyInView } from '@/components/community/useOwnReplyInView'
 import { useReplies, useThread } from '@/hooks/community'
 import { useOutbox } from '@/hooks/outbox'
 import { hasCode } from '@/lib/api/errors'
@@ -19,6 +20,7 @@ export function ForumThreadScreen({ route }: ScreenProps<'ForumThread'>): ReactE
   const queued = useOutbox('POST /threads/:id/replies', replies.data).filter(
     ({ input }) => input.params.id === id
   )
+  const listRef = useOwnReplyInView(replies, queued)
   if (hasCode(thread.error, 'not_found'))
     return (
       <Screen>
@@ -30,6 +32,7 @@ export function ForumThreadScreen({ route }: ScreenProps<'ForumThread'>): ReactE
     )
   return (
     <ListScreen
+      listRef={listRef}
       list={{
         ...replies,
         data: replies.data && [...replies.data, ...queued],

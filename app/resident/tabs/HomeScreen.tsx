@@ -15,6 +15,7 @@ import { ParcelsCard } from '@/components/diary/ParcelsCard'
 import { QuickButtons } from '@/components/diary/QuickButtons'
 import { arrangeDiary } from '@/domain/rules/diary'
 import { useViewpoint } from '@/hooks/clock'
+import { storeDoors } from '@/hooks/doors'
 import { useHome } from '@/hooks/home'
 import { useAccount } from '@/hooks/session'
 
@@ -29,9 +30,16 @@ export function HomeScreen(): ReactElement {
   )
   const isDrawn = diary !== undefined
   useEffect(() => void (isDrawn && setTimeout(loadScreens)), [isDrawn])
+  useEffect(() => {
+    if (!isDrawn || !user.livesHere) return
+    const timer = setTimeout(storeDoors)
+    return () => clearTimeout(timer)
+  }, [isDrawn, user.livesHere])
 
   const isNew =
-    home?.items.length === 0 && home.recommendations.every(({ basis }) => basis !== 'history')
+    user.livesHere &&
+    home?.items.length === 0 &&
+    home.recommendations.every(({ basis }) => basis !== 'history')
   const header = (
     <HomeHeader
       view={view}

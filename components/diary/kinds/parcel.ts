@@ -39,7 +39,7 @@ export const parcelPresenter: Presenter<Parcel> = {
     joinParts(
       item.status === 'expected' && item.carrier,
       handlingLine(item),
-      item.collectedBy && `By ${item.collectedBy}`
+      item.collectedBy && `Collected by ${item.collectedBy}`
     ),
   tag: (item) => statusLabels[item.status],
   facts: (item, view) => [

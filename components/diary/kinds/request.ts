@@ -143,6 +143,7 @@ export const requestPresenter: Presenter<ServiceRequest> = {
       : go('Service', {
           id: item.serviceId,
           like: item.id,
+          fills: item.series ? item.start : undefined,
           date: dateIn(item.start, view.timeZone)
         })
 }
