@@ -5,11 +5,15 @@ const FAULTS = 'server/faults.test.ts'
 const withDatabase = {
   globalSetup: 'server/testing/globalSetup.ts',
   testTimeout: 120_000,
-  hookTimeout: 120_000
+  hookTimeout: 120_000,
+  // Every test has its own database, so files can share their imports and the compiled WebAssembly.
+  isolate: false,
+  restoreMocks: true
 }
 
 export default defineConfig({
   test: {
+    maxWorkers: '100%',
     projects: [
       { resolve, test: { name: 'rules', include: ['domain/**/*.test.ts'] } },
       {

@@ -1,22 +1,17 @@
 import { sql } from 'drizzle-orm'
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { index, pgTable, text } from 'drizzle-orm/pg-core'
 
 import { conciergeStatuses } from '@/domain/contracts/concierge'
 
 import { instant, primaryId } from '../columns'
 
-import { households, users } from './people'
+import { owners } from './owners'
 
 export const conciergeRequests = pgTable(
   'concierge_requests',
   {
     id: primaryId(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
-    householdId: uuid()
-      .notNull()
-      .references(() => households.id),
+    ...owners,
     title: text().notNull(),
     notes: text().notNull().default(''),
     start: instant().notNull(),

@@ -7,7 +7,7 @@ import { orderModes, orderPayments, orderStatuses } from '@/domain/rules/orders'
 
 import { instant, primaryId } from '../columns'
 
-import { households, users } from './people'
+import { owners } from './owners'
 
 export const venues = pgTable('venues', {
   id: primaryId(),
@@ -45,12 +45,7 @@ export const orders = pgTable(
   'orders',
   {
     id: primaryId(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
-    householdId: uuid()
-      .notNull()
-      .references(() => households.id),
+    ...owners,
     venueId: uuid()
       .notNull()
       .references(() => venues.id),

@@ -8,7 +8,8 @@ import { frequencies } from '@/domain/rules/series'
 
 import { instant, primaryId } from '../columns'
 
-import { householdEntries, households, users } from './people'
+import { owners } from './owners'
+import { householdEntries, users } from './people'
 
 export const services = pgTable('services', {
   id: primaryId(),
@@ -53,12 +54,7 @@ export const serviceRequests = pgTable(
     serviceId: uuid()
       .notNull()
       .references(() => services.id),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
-    householdId: uuid()
-      .notNull()
-      .references(() => households.id),
+    ...owners,
     start: instant().notNull(),
     end: instant().notNull(),
     /** Frozen when booked. */

@@ -6,7 +6,7 @@ import { amenityTypes, catalogIcons, reservationStatuses } from '@/domain/contra
 
 import { instant, primaryId } from '../columns'
 
-import { households, users } from './people'
+import { owners } from './owners'
 
 export const amenities = pgTable('amenities', {
   id: primaryId(),
@@ -36,12 +36,7 @@ export const reservations = pgTable(
     amenityId: uuid()
       .notNull()
       .references(() => amenities.id),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
-    householdId: uuid()
-      .notNull()
-      .references(() => households.id),
+    ...owners,
     start: instant().notNull(),
     end: instant().notNull(),
     seats: integer().array().notNull().default([]),

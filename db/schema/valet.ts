@@ -5,18 +5,14 @@ import { valetStatuses } from '@/domain/rules/valet'
 
 import { instant, primaryId } from '../columns'
 
-import { householdEntries, households, users } from './people'
+import { owners } from './owners'
+import { householdEntries } from './people'
 
 export const valetRequests = pgTable(
   'valet_requests',
   {
     id: primaryId(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
-    householdId: uuid()
-      .notNull()
-      .references(() => households.id),
+    ...owners,
     vehicleEntryId: uuid().references(() => householdEntries.id, { onDelete: 'set null' }),
     vehicleName: text().notNull(),
     plate: text().notNull().default(''),

@@ -1,5 +1,7 @@
+import { sql } from 'drizzle-orm'
+
 import { devices, notifications } from '@/db/schema/notifications'
-import { only } from '@/db/sql'
+import { prepared } from '@/db/sql'
 import type { Device } from '@/domain/contracts/notifications'
 import type { ActorContext, Context } from '@/server/core/context'
 import { publish } from '@/server/core/events'
@@ -7,14 +9,21 @@ import { publish } from '@/server/core/events'
 /** Both calls run inside the transaction of the change, so neither may wait on the network. */
 export type Notifier = {
   register: (ctx: ActorContext, device: Device) => Promise<void>
+  /** Takes all the recipients at once, since a notice can go to the whole building. */
   send: (
     ctx: Context,
-    userId: string,
+    userIds: string[],
     title: string,
     body: string,
     data: { link: string }
   ) => Promise<void>
 }
+
+const value = sql.placeholder
+const addToLists = prepared<{ id: string; userId: string }>(sql`
+  insert into ${notifications} (user_id, title, body, link, created_at)
+  select unnest(${value('userIds')}::uuid[]), ${value('title')}, ${value('body')}, ${value('link')}, ${value('now')}
+  returning id, user_id as "userId"`)
 
 /** Writes to the user's notification list and to their sockets. */
 export const localNotifier: Notifier = {
@@ -25,13 +34,9 @@ export const localNotifier: Notifier = {
       .values(row)
       .onConflictDoUpdate({ target: devices.deviceToken, set: row })
   },
-  async send(ctx, userId, title, body, { link }) {
-    const { id } = only(
-      await ctx.db
-        .insert(notifications)
-        .values({ userId, title, body, link, createdAt: ctx.now })
-        .returning({ id: notifications.id })
-    )
-    publish(ctx, { user: userId }, { type: 'notification.new', id, title, body, link })
+  async send(ctx, userIds, title, body, { link }) {
+    const added = await addToLists(ctx.db, { userIds, title, body, link, now: ctx.now })
+    for (const { id, userId } of added)
+      publish(ctx, { user: userId }, { type: 'notification.new', id, title, body, link })
   }
 }

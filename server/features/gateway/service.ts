@@ -15,12 +15,16 @@ import type { Notifier } from '@/server/ports/notifier'
 type Push = { id: string; userId: string; title: string; body: string; link: string }
 type PushingNotifier = Notifier & { gateway: Gateway }
 
-const devicesOf = (ctx: Context, userId: string): Promise<Device[]> =>
+const devicesOf = (ctx: Context, userIds: string[]): Promise<(Device & { userId: string })[]> =>
   ctx.db
-    .select({ deviceToken: devices.deviceToken, platform: devices.platform })
+    .select({
+      deviceToken: devices.deviceToken,
+      platform: devices.platform,
+      userId: sessions.userId
+    })
     .from(devices)
     .innerJoin(sessions, eq(sessions.id, devices.sessionId))
-    .where(and(eq(sessions.userId, userId), gt(sessions.expiresAt, ctx.now)))
+    .where(and(inArray(sessions.userId, userIds), gt(sessions.expiresAt, ctx.now)))
 
 const isWithdrawn = async (ctx: Context, { userId, link }: Push): Promise<boolean> =>
   (await ctx.db.$count(
@@ -35,7 +39,10 @@ export const deliverPush: Job<Push> = {
   async run(ctx, push) {
     // The operator may have switched push off since this was queued.
     const { gateway } = ctx.ports.notifier as Partial<PushingNotifier>
-    const targets = await devicesOf(ctx, push.userId)
+    const targets = (await devicesOf(ctx, [push.userId])).map(({ deviceToken, platform }) => ({
+      deviceToken,
+      platform
+    }))
     if (!gateway || targets.length === 0 || (await isWithdrawn(ctx, push))) return
     const { id, title, body, link } = push
     const { deadTokens } = await gateway(
@@ -54,9 +61,9 @@ export const deliverPush: Job<Push> = {
 export const pushingNotifier = (gateway: Gateway): PushingNotifier => ({
   gateway,
   register: localNotifier.register,
-  async send(ctx, userId, title, body, data) {
-    await localNotifier.send(ctx, userId, title, body, data)
-    if ((await devicesOf(ctx, userId)).length > 0)
+  async send(ctx, userIds, title, body, data) {
+    await localNotifier.send(ctx, userIds, title, body, data)
+    for (const userId of new Set((await devicesOf(ctx, userIds)).map((device) => device.userId)))
       await enqueue(ctx, deliverPush, { id: randomUUID(), userId, title, body, ...data })
   }
 })

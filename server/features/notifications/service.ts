@@ -40,8 +40,13 @@ export async function notify(
     .select({ id: users.id })
     .from(users)
     .where(and(membersOf(to), sql`${topic} <> all(${users.mutedTopics})`))
-  for (const { id } of recipients)
-    await ctx.ports.notifier.send(ctx, id, clip(title, MAX_TITLE), clip(body, MAX_BODY), { link })
+  await ctx.ports.notifier.send(
+    ctx,
+    recipients.map(({ id }) => id),
+    clip(title, MAX_TITLE),
+    clip(body, MAX_BODY),
+    { link }
+  )
 }
 
 /** Takes back what the audience was told about `link`, once it is no longer theirs to see. */
