@@ -7,7 +7,7 @@ import { createStore, useStore } from '@/lib/store'
 
 import type * as Screens from './screens'
 
-export type DeferredName = keyof typeof Screens
+type DeferredName = keyof typeof Screens
 
 const loaded = createStore<typeof Screens | Error | null>(null)
 

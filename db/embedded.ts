@@ -9,7 +9,7 @@ import { tryLock } from 'fs-native-extensions'
 import { casing } from './database'
 import type { Database, Db } from './database'
 
-export const IN_MEMORY = ':memory:'
+const IN_MEMORY = ':memory:'
 const VACUUM_EVERY_MS = 60 * 60_000
 
 type NodeFileSystem = { stream_ops: { fsync?: (stream: { nfd?: number }) => number } }

@@ -114,7 +114,7 @@ test('a resident reports a reply, and staff remove it', async ({ phones }) => {
   await button(desk, 'Remove post by Maya Castellan').click()
   await button(desk, 'Remove').click()
   await expect(text(page, 'Iris loves hers')).toBeHidden()
-  await button(desk, /^Dismiss report/).click()
+  await button(desk, 'Dismiss report of post by Kenji Mori').click()
   await expect(text(desk, 'Nothing reported')).toBeVisible()
 })
 

@@ -65,7 +65,11 @@ test('check 9: a declined order shows failed and makes no kitchen ticket', async
   expect(await ticketOf(desk, order)).toMatchObject({ detail: '2 × Flat white' })
 })
 
-test('a recommended dish, and then the last order, fill the cart', async ({ phones }) => {
+test('a recommended dish, and then the last order, fill the cart', async ({ phones, server }) => {
+  // The tenant's other habits rank higher.
+  const tenant = await server.as('tenant')
+  for (const { refType, refId } of (await tenant.get('/home')).recommendations)
+    await tenant.put(`/recommendations/${refType}/${refId}`, { dismissed: refType !== 'dish' })
   const page = await phones.open('tenant')
   await button(page, 'Order · $16.00: Mushroom udon').click()
   await button(page, /^Pickup/).click()

@@ -43,8 +43,10 @@ test('a failed load never reads as empty, and Retry recovers', async ({ phones }
   await page.goto('/app/')
   await expect(text(page, 'This did not load')).toBeVisible()
   await expect(text(page, 'Nothing scheduled')).toHaveCount(0)
+  // Connecting the socket loads it once more, which must fail too.
+  await page.waitForLoadState('networkidle')
   await page.unroute('**/home')
-  await button(page, 'Retry').dispatchEvent('click')
+  await button(page, 'Retry').click()
   await expect(text(page, 'Nothing scheduled')).toBeVisible()
 })
 
@@ -164,7 +166,7 @@ test('the strip sticks, scrolls the list, follows it, and offers to book an empt
   await expect(button(page, /^Open door/)).not.toBeInViewport()
   await expect(day(page, /^Friday 8 January/)).toHaveAttribute('aria-selected', 'true')
 
-  await day(page, 'Monday 11 January, nothing scheduled').click()
+  await day(page, 'Saturday 9 January, nothing scheduled').click()
   await expect(button(page, 'Book a service')).toBeInViewport()
   await page.mouse.move(200, 400)
   await expect(async () => {
@@ -174,9 +176,9 @@ test('the strip sticks, scrolls the list, follows it, and offers to book an empt
     })
   }).toPass()
 
-  await day(page, /^Monday 11 January/).click()
+  await day(page, /^Saturday 9 January/).click()
   await button(page, 'Book a service').click()
-  await expect(page).toHaveURL(/services\?date=2027-01-11/)
+  await expect(page).toHaveURL(/services\?date=2027-01-09/)
 })
 
 test('Home has no axe violations, and nothing overflows at 320 wide with 200% text', async ({

@@ -47,7 +47,7 @@ export const cancelRequest = (item: ServiceRequest, scope: CancelScope): Promise
     () =>
       request('POST /service-requests/:id/cancel', { params: { id: item.id }, body: { scope } }),
     ({ items }) => ({
-      title: `${item.title} cancelled`,
+      title: `${item.title} ${item.series && scope === 'one' ? 'skipped' : 'cancelled'}`,
       detail: items.length > 1 ? countOf(items.length, 'date') : whenOf(items[0] ?? item),
       undo:
         items.length > 0

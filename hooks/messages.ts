@@ -18,7 +18,7 @@ import type { PagedRead, Read } from './queries'
 import { useAccount } from './session'
 
 const SEND = 'POST /conversations/:peerId/messages'
-export type QueuedMessage = OutboxEntry<typeof SEND>
+type QueuedMessage = OutboxEntry<typeof SEND>
 
 export const useConversations = (): PagedRead<Conversation> =>
   useList('GET /conversations', {}, { refreshOn: ['message.new', 'message.read'] })

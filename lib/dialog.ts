@@ -2,7 +2,7 @@ import type { IconName } from '@/constants/icons'
 
 import { createStore } from './store'
 
-export type Choice<Value> = {
+type Choice<Value> = {
   label: string
   value: Value
   detail?: string
@@ -11,7 +11,7 @@ export type Choice<Value> = {
   tone?: 'primary' | 'danger'
   danger?: boolean
 }
-export type Question<Value> = {
+type Question<Value> = {
   title: string
   message?: string
   choices: Choice<Value>[]

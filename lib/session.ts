@@ -8,7 +8,7 @@ import { vault } from './device/vault'
 import { createStore } from './store'
 
 export type Account = { user: User; building: Building }
-export type Tokens = Pick<SignedIn, 'accessToken' | 'refreshToken'>
+type Tokens = Pick<SignedIn, 'accessToken' | 'refreshToken'>
 
 const ACCOUNT_KEY = 'account'
 

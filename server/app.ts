@@ -26,7 +26,7 @@ import type { Ports } from './ports'
 const MAX_BODY_BYTES = 256 * 1024
 const CACHE_ENTRIES = 5000
 
-export type AppOptions = {
+type AppOptions = {
   database: Database
   ports: Ports
   logLevel: string

@@ -25,7 +25,7 @@ const tones = {
   white: 'text-white',
   haze: 'text-haze'
 }
-export type Tone = keyof typeof tones
+type Tone = keyof typeof tones
 
 type Props = TextProps & { variant?: keyof typeof variants; tone?: Tone }
 

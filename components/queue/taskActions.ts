@@ -9,7 +9,7 @@ import { choose } from '@/lib/dialog'
 import { go } from '@/lib/navigation'
 import { currentAccount } from '@/lib/session'
 
-export type TaskAction = { label: string; icon: IconName; run: () => unknown }
+type TaskAction = { label: string; icon: IconName; run: () => unknown }
 
 const stepLabels: Record<string, string> = {
   confirmed: 'Confirm',

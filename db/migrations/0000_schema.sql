@@ -667,6 +667,7 @@ CREATE UNIQUE INDEX "households_current" ON "households" USING btree ("unit_id",
 CREATE INDEX "users_household_id_index" ON "users" USING btree ("household_id");--> statement-breakpoint
 CREATE INDEX "jobs_run_at_index" ON "jobs" USING btree ("run_at");--> statement-breakpoint
 CREATE INDEX "service_requests_user_id_end_index" ON "service_requests" USING btree ("user_id","end");--> statement-breakpoint
+CREATE INDEX "service_requests_user_id_service_id_end_index" ON "service_requests" USING btree ("user_id","service_id","end");--> statement-breakpoint
 CREATE INDEX "service_requests_service_id_start_index" ON "service_requests" USING btree ("service_id","start");--> statement-breakpoint
 CREATE INDEX "service_requests_series_id_index" ON "service_requests" USING btree ("series_id") WHERE "service_requests"."series_id" is not null;--> statement-breakpoint
 CREATE INDEX "service_requests_entry_id_index" ON "service_requests" USING btree ("entry_id") WHERE "service_requests"."entry_id" is not null;--> statement-breakpoint
@@ -674,6 +675,7 @@ CREATE INDEX "service_requests_remind_at_index" ON "service_requests" USING btre
 CREATE INDEX "service_requests_open_by_user" ON "service_requests" USING btree ("user_id") WHERE "service_requests"."status" in ('requested', 'confirmed', 'in_progress');--> statement-breakpoint
 CREATE INDEX "service_requests_open_by_start" ON "service_requests" USING btree ("start") WHERE "service_requests"."status" in ('requested', 'confirmed', 'in_progress');--> statement-breakpoint
 CREATE INDEX "reservations_user_id_end_index" ON "reservations" USING btree ("user_id","end");--> statement-breakpoint
+CREATE INDEX "reservations_user_id_amenity_id_end_index" ON "reservations" USING btree ("user_id","amenity_id","end");--> statement-breakpoint
 CREATE INDEX "reservations_amenity_id_start_index" ON "reservations" USING btree ("amenity_id","start");--> statement-breakpoint
 CREATE INDEX "reservations_held" ON "reservations" USING btree ("amenity_id") WHERE "reservations"."status" = 'held';--> statement-breakpoint
 CREATE INDEX "reservations_remind_at_index" ON "reservations" USING btree ("remind_at") WHERE "reservations"."remind_at" is not null;--> statement-breakpoint

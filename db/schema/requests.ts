@@ -70,6 +70,7 @@ export const serviceRequests = pgTable(
   },
   (table) => [
     index().on(table.userId, table.end),
+    index().on(table.userId, table.serviceId, table.end),
     index().on(table.serviceId, table.start),
     index()
       .on(table.seriesId)

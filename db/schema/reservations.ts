@@ -53,6 +53,7 @@ export const reservations = pgTable(
   },
   (table) => [
     index().on(table.userId, table.end),
+    index().on(table.userId, table.amenityId, table.end),
     index().on(table.amenityId, table.start),
     index('reservations_held')
       .on(table.amenityId)

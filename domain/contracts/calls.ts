@@ -31,7 +31,6 @@ const iceServer = z.object({
   username: z.string(),
   credential: z.string()
 })
-export type IceServer = z.infer<typeof iceServer>
 
 const line = z.object({ id, iceServers: z.array(iceServer) })
 export type Line = z.infer<typeof line>

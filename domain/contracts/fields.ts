@@ -39,7 +39,6 @@ export const requiredText = (max: number, whenEmpty: string): z.ZodString =>
 
 export const notes = text(2000)
 export const reason = text(300)
-export const money = z.int().min(0).max(100_000_000)
 
 export const done = z.object({ ok: z.literal(true) })
 

@@ -16,7 +16,7 @@ import {
 import type { Contract } from './route'
 import { parcelHandlings, parcelStatuses } from './vocabulary'
 
-export const MAX_PHOTO_BYTES = 6_000_000
+const MAX_PHOTO_BYTES = 6_000_000
 const MAX_PHOTO_BASE64 = (MAX_PHOTO_BYTES * 4) / 3
 
 export const parcel = diaryItemBase.extend({

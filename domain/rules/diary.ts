@@ -1,10 +1,10 @@
 import { addDays, dateIn } from './time'
 import type { Instant, PlainDate } from './time'
 
-export const WEEK_DAYS = 7
+const WEEK_DAYS = 7
 
 /** What placing an item needs to know, whatever its kind. */
-export type Placeable = {
+type Placeable = {
   id: string
   status: string
   start: Instant
@@ -15,8 +15,8 @@ export type Placeable = {
   change: object | null
 }
 
-export type Phase = 'upcoming' | 'now' | 'overdue' | 'past'
-export type Section = 'waiting' | 'later' | 'gone' | PlainDate
+type Phase = 'upcoming' | 'now' | 'overdue' | 'past'
+type Section = 'waiting' | 'later' | 'gone' | PlainDate
 export type Diary<Item> = {
   waiting: Item[]
   days: { date: PlainDate; items: Item[] }[]

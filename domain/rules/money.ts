@@ -1,4 +1,4 @@
-export type PricedLine = { price: number; qty: number }
+type PricedLine = { price: number; qty: number }
 
 /** All amounts are integer minor units. */
 export const totalOf = (lines: PricedLine[], fee = 0): number =>

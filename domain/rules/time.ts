@@ -9,7 +9,7 @@ export type PlainDate = string
 /** Includes its start and excludes its end. */
 export type TimeRange = { start: Instant; end: Instant }
 /** `minute` counts from midnight and `weekday` from Sunday. */
-export type WallClock = { date: PlainDate; minute: number; weekday: number }
+type WallClock = { date: PlainDate; minute: number; weekday: number }
 
 export const MINUTES_PER_DAY = 1440
 const MINUTE_MS = 60_000

@@ -8,7 +8,7 @@ const NOON = MINUTES_PER_DAY / 2
 
 export type Position = { lat: number; lng: number }
 /** `second` is now, counted from the day's `start`; it is negative for tomorrow. */
-export type ServiceDay = { date: PlainDate; start: Instant; second: number }
+type ServiceDay = { date: PlainDate; start: Instant; second: number }
 
 /** The service days that can have a departure soon. Each starts 12 hours before its noon, which is not midnight when the clocks change. */
 export function serviceDays(
@@ -24,7 +24,7 @@ export function serviceDays(
   }
 }
 
-export type CallTimes = { arrival: number | null; departure: number | null }
+type CallTimes = { arrival: number | null; departure: number | null }
 
 /** When a trip leaves each of its stops, with blank times spread evenly; null if either end is blank. */
 export function departureSeconds(calls: CallTimes[]): number[] | null {

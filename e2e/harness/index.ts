@@ -26,6 +26,7 @@ export const test = base.extend({
   phones: async ({ browser, server }, use) => {
     const contexts = []
     const crashes = []
+    const unanswered = new Set()
 
     async function open(name: string | null, path = '/', options = {}) {
       const user = name && (await server.as(name)).user
@@ -38,7 +39,14 @@ export const test = base.extend({
       const context = await browser.newContext({ baseURL: server.origin, storageState, ...options })
       contexts.push(context)
       await context.clock.install({ time: server.clock.now() })
+      context.on(
+        'request',
+        (request) => request.resourceType() === 'xhr' && unanswered.add(request)
+      )
+      for (const ended of ['requestfinished', 'requestfailed'])
+        context.on(ended, (request) => unanswered.delete(request))
       const page = await context.newPage()
+      page.on('domcontentloaded', () => unanswered.clear())
       page.on('pageerror', (error) => crashes.push(error.stack))
       await page.goto(`/app${path}`)
       return page
@@ -47,9 +55,11 @@ export const test = base.extend({
     /** Moves the server's clock and every phone's, and does the server's due work. */
     async function travelTo(instant: string) {
       const ahead = Date.parse(instant) - Date.parse(server.clock.now())
+      // An answer that crossed the jump would give its phone a false offset from the server's clock.
+      await expect.poll(() => unanswered.size).toBe(0)
       server.clock.set(instant)
+      await Promise.all(contexts.map((context) => context.clock.fastForward(ahead)))
       await server.work()
-      for (const context of contexts) await context.clock.fastForward(ahead)
     }
 
     await use({ open, travelTo })

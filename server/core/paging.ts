@@ -8,14 +8,14 @@ import type { PageQuery } from '@/domain/contracts/fields'
 import { Refusal } from './refusal'
 
 export type Page<Item> = { items: Item[]; next?: string }
-export type Ordering = {
+type Ordering = {
   by: SQLWrapper
   id: SQLWrapper
   direction: 'asc' | 'desc'
   type?: 'instant' | 'text'
 }
 
-export type Paging = {
+type Paging = {
   where: SQL
   orderBy: SQL
   limit: number

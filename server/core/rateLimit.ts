@@ -8,7 +8,7 @@ import { countOf } from '@/domain/rules/wording'
 import type { Context } from './context'
 import { Refusal } from './refusal'
 
-export type Rate = { max: number; perMinutes: number }
+type Rate = { max: number; perMinutes: number }
 
 /** Counts one use across all processes. Inside a transaction, a use that is rolled back does not count. */
 export async function limitRate(

@@ -10,7 +10,7 @@ const SERVICE_RESTART = 1012
 
 export type Connection = { socket: WebSocket; actor: Actor }
 
-export type Hub = {
+type Hub = {
   join: (connection: Connection) => void
   deliver: (envelope: Envelope) => void
   /** Clients refetch when they reconnect, which is how they catch up on missed events. */

@@ -11,7 +11,7 @@ type Household = Pick<typeof households.$inferSelect, 'id' | 'unitId' | 'livesEl
 type Entry = Person & { row: number; user: UserRow | undefined }
 
 /** The current households, and every account. */
-export type Occupancy = { households: Household[]; users: UserRow[] }
+type Occupancy = { households: Household[]; users: UserRow[] }
 export type Arrival = Pick<Person, 'name' | 'email' | 'phone'> & {
   id: string
   hasAccount: boolean

@@ -8,7 +8,7 @@ import type { Context } from '@/server/core/context'
 import type { Audience } from '@/server/core/events'
 
 /** `link` is the path in the app that the notification opens. */
-export type Notice = { topic: NotificationTopic; title: string; body: string; link: string }
+type Notice = { topic: NotificationTopic; title: string; body: string; link: string }
 
 const MAX_TITLE = 120
 const MAX_BODY = 400

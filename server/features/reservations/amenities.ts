@@ -9,13 +9,17 @@ import type { Bookable, Booking } from '@/server/features/availability/service'
 
 export type AmenityRow = typeof amenities.$inferSelect
 
+/** `hadHolds` is as of just before the lock was granted. */
+export type LockedAmenity = AmenityRow & { hadHolds: boolean }
+
 const columns = selectList(getTableColumns(amenities))
 const isChosen = sql`${amenities.id} = ${sql.placeholder('id')}`
 const byId = prepared<AmenityRow>(
   sql`select ${columns} from ${amenities} where ${isChosen} and ${amenities.active}`
 )
-const lock = prepared<AmenityRow>(
-  sql`update ${amenities} set version = version + 1 where ${isChosen} returning ${columns}`
+const lock = prepared<LockedAmenity>(
+  sql`update ${amenities} set version = version + 1 where ${isChosen} returning ${columns},
+    exists (select from ${reservations} where ${reservations.amenityId} = ${amenities.id} and ${reservations.status} = 'held') as "hadHolds"`
 )
 
 export const activeAmenities = (ctx: Context): Promise<AmenityRow[]> =>
@@ -25,7 +29,7 @@ export const readAmenity = async (ctx: Context, id: string): Promise<AmenityRow>
   found((await byId(ctx.db, { id }))[0], 'amenity')
 
 /** Comes before every write to its reservations: they then take turns, and cannot deadlock. */
-export const lockAmenity = async (ctx: Context, id: string): Promise<AmenityRow> =>
+export const lockAmenity = async (ctx: Context, id: string): Promise<LockedAmenity> =>
   found((await lock(ctx.db, { id }))[0], 'amenity')
 
 // Seats are claimed at Confirm, so a held reservation with seats takes up nothing.

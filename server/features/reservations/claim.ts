@@ -8,11 +8,11 @@ import type { Instant, TimeRange } from '@/domain/rules/time'
 import type { Context } from '@/server/core/context'
 import { enforce, Refusal } from '@/server/core/refusal'
 
-import type { AmenityRow } from './amenities'
+import type { LockedAmenity } from './amenities'
 
 const EXCLUSION_VIOLATION = '23P01'
 
-export type Claim = TimeRange & {
+type Claim = TimeRange & {
   seats: number[]
   /** Whose other hold on this amenity gives way. */
   userId: string
@@ -20,6 +20,7 @@ export type Claim = TimeRange & {
   id?: string
   /** The moment by which "in the past" is judged, where that is not now. */
   asOf?: Instant
+  isHold?: boolean
 }
 
 const releaseHolds = prepared(sql`update ${reservations} set status = 'cancelled'
@@ -29,7 +30,7 @@ const releaseHolds = prepared(sql`update ${reservations} set status = 'cancelled
 /** Checks the rules, then lets the database's exclusion constraint decide whether `write` fits. */
 export async function claim<Result>(
   ctx: Context,
-  amenity: AmenityRow,
+  amenity: LockedAmenity,
   wanted: Claim,
   write: () => Promise<Result>
 ): Promise<Result> {
@@ -37,12 +38,14 @@ export async function claim<Result>(
   enforce(!amenity.active && `${amenity.name} can no longer be booked.`)
   enforce(rangeProblem(wanted, amenity, wanted.asOf ?? ctx.now, ctx.building.timeZone), 'start')
   enforce(seatsProblem(wanted.seats, capacity), 'seats')
-  await releaseHolds(ctx.db, {
-    amenityId: amenity.id,
-    id: wanted.id ?? null,
-    now: ctx.now,
-    userId: wanted.userId
-  })
+  // A hold made during the wait for the lock has not expired, so only a new hold must look for it.
+  if (amenity.hadHolds || wanted.isHold)
+    await releaseHolds(ctx.db, {
+      amenityId: amenity.id,
+      id: wanted.id ?? null,
+      now: ctx.now,
+      userId: wanted.userId
+    })
   try {
     return await write()
   } catch (error) {

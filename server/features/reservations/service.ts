@@ -23,7 +23,7 @@ import {
 import { rescore } from '@/server/features/recommendations/service'
 
 import { lockAmenity } from './amenities'
-import type { AmenityRow } from './amenities'
+import type { AmenityRow, LockedAmenity } from './amenities'
 import { claim } from './claim'
 import { reservationDiary } from './diary'
 import { amenitySuggestions } from './suggestions'
@@ -47,7 +47,7 @@ const inOrder = (seats: number[]): number[] => seats.toSorted((a, b) => a - b)
 async function lockReservation(
   ctx: Context,
   { id, amenityId }: Pick<Row, 'id' | 'amenityId'>
-): Promise<{ amenity: AmenityRow; row: Row }> {
+): Promise<{ amenity: LockedAmenity; row: Row }> {
   const amenity = await lockAmenity(ctx, amenityId)
   return {
     amenity,
@@ -84,7 +84,7 @@ export async function reserve(
   const amenity = await lockAmenity(ctx, amenityId)
   const catering = priceCatering(amenity, details.cateringItems)
   const wanted = { start, end, seats: inOrder(details.seats ?? []), userId: ctx.actor.id }
-  const { id } = await claim(ctx, amenity, wanted, async () =>
+  const { id } = await claim(ctx, amenity, { ...wanted, isHold: !confirm }, async () =>
     only(
       await insertReservation(ctx.db, {
         ...wanted,

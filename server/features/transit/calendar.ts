@@ -5,7 +5,7 @@ import type { PlainDate } from '@/domain/rules/time'
 import { eachRow } from './feedFiles'
 import type { FeedSource } from './feedFiles'
 
-export type Calendar = {
+type Calendar = {
   timeZone: string
   firstDate: PlainDate
   lastDate: PlainDate

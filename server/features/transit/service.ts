@@ -25,7 +25,7 @@ import type { Timetable } from './timetable'
 
 const BATCH_ROWS = 2000
 
-export type TimetableSummary = {
+type TimetableSummary = {
   stops: number
   trips: number
   departures: number

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 
 /** `refused` marks a value that no route may accept; `accepted`, one that is as good as the valid one. */
-export type Spoiled = { value: unknown; verdict?: 'refused' | 'accepted' }
+type Spoiled = { value: unknown; verdict?: 'refused' | 'accepted' }
 
 const UUID = /^[0-9a-f]{8}-[0-9a-f-]{27}$/
 const refused = (...values: unknown[]): Spoiled[] =>
