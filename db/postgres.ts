@@ -3,6 +3,7 @@ import pg from 'pg'
 
 import { casing } from './database'
 import type { Database, Db, Listener } from './database'
+import { pipelined, sendAhead } from './pipeline'
 
 const POOL_SIZE = 10
 const CONNECT_TIMEOUT_MS = 8000
@@ -10,6 +11,18 @@ const RELISTEN_MS = 500
 
 // A lost connection also fails its running query, which is where it gets reported.
 const ignoreLostConnection = (): void => {}
+
+/** Has the statements of one tick leave in one packet, since a write costs more than building them. */
+class BatchingClient extends pg.Client {
+  override query(...call: unknown[]): never {
+    const { stream } = this.connection
+    if (!stream.writableCorked) {
+      stream.cork()
+      process.nextTick(() => stream.uncork())
+    }
+    return Reflect.apply(super.query, this, call) as never
+  }
+}
 
 /** Listens on a connection of its own, and connects again for as long as it takes. */
 async function keepListening(
@@ -48,7 +61,13 @@ export function openPostgres(connectionString: string): Database {
     keepAlive: true,
     options: '-c timezone=UTC -c jit=off'
   }
-  const pool = new pg.Pool({ ...config, max: POOL_SIZE, idleTimeoutMillis: 10 * 60_000 })
+  const pool = new pg.Pool({
+    ...config,
+    Client: BatchingClient,
+    pipeline: true,
+    max: POOL_SIZE,
+    idleTimeoutMillis: 10 * 60_000
+  })
   const handles = new WeakMap<pg.PoolClient, Db>()
   const listeners: (() => Promise<void>)[] = []
   pool.on('error', ignoreLostConnection)
@@ -63,11 +82,14 @@ export function openPostgres(connectionString: string): Database {
     // Drizzle's own transaction keeps the connection for ever when BEGIN fails.
     transaction: async (work) => {
       const client = await pool.connect()
+      const db = handles.get(client) as Db
       try {
-        await client.query('begin')
-        const result = await work(handles.get(client) as Db)
-        await client.query('commit')
-        return result
+        return await pipelined(db, async () => {
+          await sendAhead(db, client.query('begin'))
+          const result = await work(db)
+          await client.query('commit')
+          return result
+        })
       } catch (error) {
         await client.query('rollback').catch(ignoreLostConnection)
         throw error

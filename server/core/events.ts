@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm'
 
 import type { Db } from '@/db/database'
+import { sendAhead } from '@/db/pipeline'
 import { prepared } from '@/db/sql'
 import type { ServerEvent } from '@/domain/contracts/events'
 
@@ -25,5 +26,6 @@ const notifyAll = prepared(
 
 export async function flushEvents(db: Db, events: Envelope[]): Promise<void> {
   if (events.length === 0) return
-  await notifyAll(db, { payloads: JSON.stringify(events.map((each) => JSON.stringify(each))) })
+  const payloads = JSON.stringify(events.map((each) => JSON.stringify(each)))
+  await sendAhead(db, notifyAll(db, { payloads }))
 }

@@ -10,7 +10,7 @@ import { actorByToken, holdMembership } from '@/server/features/auth/actors'
 
 import { authorise } from './access'
 import type { FileAnswer, Handlers } from './handlers'
-import { idempotently } from './idempotency'
+import { claimKey, idempotently } from './idempotency'
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -64,10 +64,11 @@ function runOnce<Result>(
   const key = request.headers['idempotency-key']
   if (!request.actor) return transaction(ctx, work)
   return transaction(ctx as ActorContext, async (ctx) => {
-    await holdMembership(ctx)
-    return typeof key === 'string'
-      ? idempotently(ctx, key, [request.method, request.url, request.body], () => work(ctx))
-      : work(ctx)
+    const [, attempt] = await Promise.all([
+      holdMembership(ctx),
+      typeof key === 'string' && claimKey(ctx, key, [request.method, request.url, request.body])
+    ])
+    return attempt ? idempotently(ctx, attempt, () => work(ctx)) : work(ctx)
   })
 }
 

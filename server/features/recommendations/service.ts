@@ -3,6 +3,7 @@ import type { SQL } from 'drizzle-orm'
 
 import type { Db } from '@/db/database'
 import { recommendations } from '@/db/schema/home'
+import { sendAhead } from '@/db/pipeline'
 import { iso, prepared } from '@/db/sql'
 import type { Prepared } from '@/db/sql'
 import { HISTORY_LENGTH, historyScore, summarise } from '@/domain/rules/recommendations'
@@ -51,13 +52,16 @@ export async function rescore(
     ctx.building.timeZone
   )
   const score = history ? historyScore(history, ctx.now) : 0
-  await saveScore(ctx.db, {
-    userId,
-    refType: source.refType,
-    refId,
-    score,
-    history: history && JSON.stringify(history)
-  })
+  await sendAhead(
+    ctx.db,
+    saveScore(ctx.db, {
+      userId,
+      refType: source.refType,
+      refId,
+      score,
+      history: history && JSON.stringify(history)
+    })
+  )
 }
 
 /** For history that was written straight to the tables. */

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm'
 
 import { sqlState } from '@/db/database'
+import { sendAhead } from '@/db/pipeline'
 import { reservations } from '@/db/schema/reservations'
 import { prepared } from '@/db/sql'
 import { amenityCapacity, rangeProblem, seatsProblem } from '@/domain/rules/slots'
@@ -28,30 +29,32 @@ const releaseHolds = prepared(sql`update ${reservations} set status = 'cancelled
     and (hold_until <= ${sql.placeholder('now')} or user_id = ${sql.placeholder('userId')})`)
 
 /** Checks the rules, then lets the database's exclusion constraint decide whether `write` fits. */
-export async function claim<Result>(
+export async function claim(
   ctx: Context,
   amenity: LockedAmenity,
   wanted: Claim,
-  write: () => Promise<Result>
-): Promise<Result> {
+  write: () => Promise<unknown>
+): Promise<void> {
   const capacity = amenityCapacity(amenity)
   enforce(!amenity.active && `${amenity.name} can no longer be booked.`)
   enforce(rangeProblem(wanted, amenity, wanted.asOf ?? ctx.now, ctx.building.timeZone), 'start')
   enforce(seatsProblem(wanted.seats, capacity), 'seats')
   // A hold made during the wait for the lock has not expired, so only a new hold must look for it.
   if (amenity.hadHolds || wanted.isHold)
-    await releaseHolds(ctx.db, {
-      amenityId: amenity.id,
-      id: wanted.id ?? null,
-      now: ctx.now,
-      userId: wanted.userId
-    })
-  try {
-    return await write()
-  } catch (error) {
+    await sendAhead(
+      ctx.db,
+      releaseHolds(ctx.db, {
+        amenityId: amenity.id,
+        id: wanted.id ?? null,
+        now: ctx.now,
+        userId: wanted.userId
+      })
+    )
+  function refuse(error: unknown): never {
     if (sqlState(error) !== EXCLUSION_VIOLATION) throw error
     throw capacity.seated
       ? new Refusal('seat_taken', 'Seat taken', 'seats')
       : new Refusal('slot_taken', 'That time is already taken.', 'start')
   }
+  await sendAhead(ctx.db, write().catch(refuse))
 }

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto'
+
 import { and, eq, gt, ne, sql } from 'drizzle-orm'
 import type { SQL } from 'drizzle-orm'
 
@@ -65,17 +67,19 @@ async function announce(
   ctx: Context,
   { id, userId, amenityId }: Pick<Row, 'id' | 'userId' | 'amenityId'>
 ): Promise<Reservation> {
-  await rescore(ctx, amenitySuggestions, userId, amenityId)
   diaryChanged(ctx, userId)
-  return reservationDiary.read(ctx, id)
+  const [, reservation] = await Promise.all([
+    rescore(ctx, amenitySuggestions, userId, amenityId),
+    reservationDiary.read(ctx, id)
+  ])
+  return reservation
 }
 
 const value = sql.placeholder
-const insertReservation = prepared<{ id: string }>(sql`
-  insert into ${reservations} (amenity_id, user_id, household_id, start, "end", seats, catering_items, catering_due, notes, status, hold_until, remind_at)
-  values (${value('amenityId')}, ${value('userId')}, ${value('householdId')}, ${value('start')}, ${value('end')}, ${value('seats')}::int[],
-    ${value('cateringItems')}::text::jsonb, ${value('cateringDue')}, ${value('notes')}, ${value('status')}, ${value('holdUntil')}, ${value('remindAt')})
-  returning id`)
+const insertReservation = prepared(sql`
+  insert into ${reservations} (id, amenity_id, user_id, household_id, start, "end", seats, catering_items, catering_due, notes, status, hold_until, remind_at)
+  values (${value('id')}, ${value('amenityId')}, ${value('userId')}, ${value('householdId')}, ${value('start')}, ${value('end')}, ${value('seats')}::int[],
+    ${value('cateringItems')}::text::jsonb, ${value('cateringDue')}, ${value('notes')}, ${value('status')}, ${value('holdUntil')}, ${value('remindAt')})`)
 
 export async function reserve(
   ctx: HouseholdContext,
@@ -84,20 +88,20 @@ export async function reserve(
   const amenity = await lockAmenity(ctx, amenityId)
   const catering = priceCatering(amenity, details.cateringItems)
   const wanted = { start, end, seats: inOrder(details.seats ?? []), userId: ctx.actor.id }
-  const { id } = await claim(ctx, amenity, { ...wanted, isHold: !confirm }, async () =>
-    only(
-      await insertReservation(ctx.db, {
-        ...wanted,
-        amenityId,
-        householdId: ctx.actor.householdId,
-        notes: details.notes ?? '',
-        cateringItems: JSON.stringify(catering),
-        cateringDue: confirm && catering.length > 0,
-        status: confirm ? 'confirmed' : 'held',
-        holdUntil: confirm ? null : addMinutes(ctx.now, HOLD_MINUTES),
-        remindAt: confirm ? reminderTime(ctx, start) : null
-      })
-    )
+  const id = randomUUID()
+  await claim(ctx, amenity, { ...wanted, isHold: !confirm }, () =>
+    insertReservation(ctx.db, {
+      ...wanted,
+      id,
+      amenityId,
+      householdId: ctx.actor.householdId,
+      notes: details.notes ?? '',
+      cateringItems: JSON.stringify(catering),
+      cateringDue: confirm && catering.length > 0,
+      status: confirm ? 'confirmed' : 'held',
+      holdUntil: confirm ? null : addMinutes(ctx.now, HOLD_MINUTES),
+      remindAt: confirm ? reminderTime(ctx, start) : null
+    })
   )
   return confirm
     ? announce(ctx, { id, amenityId, userId: ctx.actor.id })
