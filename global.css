@@ -7,3 +7,14 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/* Its box keeps the space while the font loads. */
+.glyph {
+  display: block;
+  flex: none;
+  width: 1em;
+  height: 1em;
+  font-family: ionicons;
+  line-height: 1;
+  user-select: none;
+}

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react'
+import { useEffect, useMemo, useRef } from 'react'
 import type { ComponentType, ReactElement } from 'react'
 
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
@@ -49,20 +49,17 @@ function linksOf({ tabPaths, routes }: Group): LinkConfig {
 }
 
 export function GroupNavigator({ group }: { group: Group }): ReactElement {
-  const [isReady, setReady] = useState(false)
   const linking = useMemo(() => ({ prefixes: ['concierge://'], config: linksOf(group) }), [group])
-  useEffect(() => {
-    if (!isReady) return
+  // Not state, which would draw every navigator again before Home's first row.
+  const stopFollowingTaps = useRef<() => void>(undefined)
+  useEffect(() => () => stopFollowingTaps.current?.(), [])
+  function followTaps(): void {
     setLinks(linking.config)
-    return deviceNotifications.onTap(openLink)
-  }, [isReady, linking])
+    stopFollowingTaps.current = deviceNotifications.onTap(openLink)
+  }
 
   return (
-    <NavigationContainer
-      ref={navigation}
-      theme={theme}
-      linking={linking}
-      onReady={() => setReady(true)}>
+    <NavigationContainer ref={navigation} theme={theme} linking={linking} onReady={followTaps}>
       <Stack.Navigator screenOptions={stackOptions}>
         <Stack.Screen
           name="Tabs"

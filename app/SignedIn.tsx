@@ -7,6 +7,7 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { CallOverlay } from '@/components/calls/CallOverlay'
 import type { User } from '@/domain/contracts/auth'
 import { useServerProbe } from '@/hooks/connection'
+import { useAfterFirstDraw } from '@/hooks/firstDraw'
 import { useOutboxDelivery } from '@/hooks/outbox'
 import { useRealtime } from '@/hooks/realtime'
 import { persistenceFor, queryClient } from '@/lib/cache'
@@ -25,14 +26,18 @@ const gateGroup: Group = { name: 'gate', Root: UnattendedGate, routes: {} }
 const groupOf = ({ status, role }: User): Group =>
   status === 'pending' ? pendingGroup : role === 'staff' ? staffGroup : residentGroup
 
-function Person({ user }: { user: User }): ReactElement {
+function Live(): ReactElement {
   useRealtime()
   useOutboxDelivery()
+  return <CallOverlay />
+}
+
+function Person({ user }: { user: User }): ReactElement {
   const group = groupOf(user)
   return (
     <>
       <GroupNavigator key={group.name} group={group} />
-      <CallOverlay />
+      {useAfterFirstDraw() && <Live />}
     </>
   )
 }

@@ -2,21 +2,17 @@ import type { ReactElement } from 'react'
 
 import { View } from 'react-native'
 
-import Ionicons from '@expo/vector-icons/Ionicons'
-
 import type { IconName } from '@/constants/icons'
 import { colors } from '@/constants/theme'
 import type { ColorName } from '@/constants/theme'
 
+import { Glyph } from './Glyph'
+
 type Props = { name: IconName; size?: number; color?: ColorName }
 
-/** Always decoration: the control around it carries the label. Its box keeps the space while the font loads. */
+/** Always decoration: the control around it carries the label. */
 export function Icon({ name, size = 22, color = 'slate' }: Props): ReactElement {
-  return (
-    <View aria-hidden style={{ width: size, height: size }} className="items-center justify-center">
-      <Ionicons name={name} size={size} color={colors[color]} />
-    </View>
-  )
+  return <Glyph name={name} size={size} color={colors[color]} />
 }
 
 export function IconTile({ name, onCard }: { name: IconName; onCard?: boolean }): ReactElement {

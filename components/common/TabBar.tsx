@@ -1,4 +1,4 @@
-import { useContext, useEffect } from 'react'
+import { memo, useContext, useEffect } from 'react'
 import type { ReactElement } from 'react'
 
 import { StyleSheet, View } from 'react-native'
@@ -23,8 +23,55 @@ const labelSize = { fontSize: 11, lineHeight: 14 }
 
 type Props = BottomTabBarProps & { icons: Record<string, IconName>; counts: Record<string, number> }
 
+export const tabBarHeight = ({ bottom }: { bottom: number }): number =>
+  Math.max(TAB_BAR_HEIGHT, BUTTON_HEIGHT + bottom)
+
+type TabProps = Pick<Props, 'navigation'> & {
+  routeKey: string
+  name: string
+  icon: IconName
+  count: number
+  isActive: boolean
+}
+
+const TabButton = memo(function TabButton({
+  navigation,
+  routeKey,
+  name,
+  icon,
+  count,
+  isActive
+}: TabProps): ReactElement {
+  function open(): void {
+    haptics.select()
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true })
+    navigation.navigate(name)
+  }
+  return (
+    <Touch
+      role="tab"
+      aria-selected={isActive}
+      aria-label={count ? `${name}, ${count} new` : name}
+      onPress={open}
+      className="flex-1 items-center justify-end gap-1"
+      style={{ height: BUTTON_HEIGHT }}>
+      <View>
+        <Icon name={isActive ? icon : outlined(icon)} size={24} />
+        <CountBadge count={count} />
+      </View>
+      <Text
+        variant={isActive ? 'label' : 'body'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1}
+        style={labelSize}>
+        {name}
+      </Text>
+    </Touch>
+  )
+})
+
 export function TabBar({ state, navigation, insets, icons, counts }: Props): ReactElement {
-  const height = Math.max(TAB_BAR_HEIGHT, BUTTON_HEIGHT + insets.bottom)
+  const height = tabBarHeight(insets)
   const reportHeight = useContext(BottomTabBarHeightCallbackContext)
   useEffect(() => reportHeight?.(height), [reportHeight, height])
 
@@ -37,38 +84,17 @@ export function TabBar({ state, navigation, insets, icons, counts }: Props): Rea
         <BlurView tint="light" intensity={40} style={StyleSheet.absoluteFill} />
       </View>
       <View role="tablist" className="flex-row px-1">
-        {state.routes.map(({ key, name }, index) => {
-          const isActive = index === state.index
-          const icon = icons[name] ?? 'ellipse'
-          const count = counts[name] ?? 0
-          const open = (): void => {
-            haptics.select()
-            navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true })
-            navigation.navigate(name)
-          }
-          return (
-            <Touch
-              key={key}
-              role="tab"
-              aria-selected={isActive}
-              aria-label={count ? `${name}, ${count} new` : name}
-              onPress={open}
-              className="flex-1 items-center justify-end gap-1"
-              style={{ height: BUTTON_HEIGHT }}>
-              <View>
-                <Icon name={isActive ? icon : outlined(icon)} size={24} />
-                <CountBadge count={count} />
-              </View>
-              <Text
-                variant={isActive ? 'label' : 'body'}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1}
-                style={labelSize}>
-                {name}
-              </Text>
-            </Touch>
-          )
-        })}
+        {state.routes.map(({ key, name }, index) => (
+          <TabButton
+            key={key}
+            navigation={navigation}
+            routeKey={key}
+            name={name}
+            icon={icons[name] ?? 'ellipse'}
+            count={counts[name] ?? 0}
+            isActive={index === state.index}
+          />
+        ))}
       </View>
     </View>
   )

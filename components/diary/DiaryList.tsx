@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react'
+import { useCallback, useMemo, useState } from 'react'
 import type { ReactElement, ReactNode } from 'react'
 
 import { View } from 'react-native'
@@ -51,17 +51,25 @@ export function DiaryList({
   const { list, isStuck, shownDay, scrollToDay, onScroll } = useDayScroll(lines, stripHeight)
   useScrollToTop(list)
 
-  function chooseDay(date: PlainDate): void {
-    setUnfolded({ ...unfolded, chosenDay: date })
-    scrollToDay(date)
-  }
-  const days = diary.days.map(({ date, items }) => ({ date, count: items.length }))
-  const strip = (
-    <DayStrip
-      days={days}
-      selected={shownDay && shownDay > view.today ? shownDay : view.today}
-      onSelect={chooseDay}
-    />
+  const selected = shownDay && shownDay > view.today ? shownDay : view.today
+  const strip = useMemo(() => {
+    function chooseDay(date: PlainDate): void {
+      setUnfolded((before) => ({ ...before, chosenDay: date }))
+      scrollToDay(date)
+    }
+    const days = diary.days.map(({ date, items }) => ({ date, count: items.length }))
+    return <DayStrip days={days} selected={selected} onSelect={chooseDay} />
+  }, [diary, selected, scrollToDay])
+  const renderLine = useCallback(
+    ({ item }: { item: Line }) => (
+      <DiaryLine
+        line={item}
+        view={view}
+        canBook={canBook}
+        onShowAll={() => setUnfolded((before) => ({ ...before, allLater: true }))}
+      />
+    ),
+    [view, canBook]
   )
 
   return (
@@ -72,14 +80,7 @@ export function DiaryList({
         data={lines}
         keyExtractor={keyOf}
         getItemType={typeOf}
-        renderItem={({ item }) => (
-          <DiaryLine
-            line={item}
-            view={view}
-            canBook={canBook}
-            onShowAll={() => setUnfolded({ ...unfolded, allLater: true })}
-          />
-        )}
+        renderItem={renderLine}
         overrideProps={firstDraw}
         onScroll={onScroll}
         scrollEventThrottle={16}

@@ -11,6 +11,7 @@ import { Tag } from '@/components/common/Tag'
 import { Text } from '@/components/common/Text'
 import { Touch } from '@/components/common/Touch'
 import type { DiaryItem } from '@/domain/contracts/home'
+import { useAfterFirstDraw } from '@/hooks/firstDraw'
 import { useCramped } from '@/hooks/layout'
 import { textScale } from '@/lib/device/textScale'
 import { choose } from '@/lib/dialog'
@@ -35,7 +36,8 @@ function SwipeActions({
 }: {
   actions: DiaryAction[]
   close: () => void
-}): ReactElement {
+}): ReactElement | null {
+  if (!useAfterFirstDraw()) return null
   const act = (action: DiaryAction): void => {
     close()
     action.run()

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import type { ReactElement } from 'react'
 
 import { View } from 'react-native'
@@ -19,7 +20,12 @@ import type { Viewpoint } from '@/utils/when'
 
 type Props = { view: Viewpoint; unitNumber: string | null; unread: number; isNew: boolean }
 
-export function HomeHeader({ view, unitNumber, unread, isNew }: Props): ReactElement {
+export const HomeHeader = memo(function HomeHeader({
+  view,
+  unitNumber,
+  unread,
+  isNew
+}: Props): ReactElement {
   const formatDate = useCramped() ? formatShortDate : formatLongDate
   return (
     <View className="flex-row items-center gap-1">
@@ -50,4 +56,4 @@ export function HomeHeader({ view, unitNumber, unread, isNew }: Props): ReactEle
       />
     </View>
   )
-}
+})

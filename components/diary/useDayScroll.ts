@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react'
+import { useCallback, useEffect, useRef, useState } from 'react'
 import type { RefObject } from 'react'
 
 import { AccessibilityInfo } from 'react-native'
@@ -75,11 +75,11 @@ export function useDayScroll(lines: Line[], stripHeight: number): DayScroll {
     setShownDay(passed.at(-1) ?? null)
   }
 
-  function scrollToDay(date: PlainDate): void {
+  const scrollToDay = useCallback((date: PlainDate): void => {
     travel.current = { gap: Infinity }
     setShownDay(date)
     setTap({ date })
-  }
+  }, [])
 
   return { list, isStuck, shownDay, scrollToDay, onScroll }
 }

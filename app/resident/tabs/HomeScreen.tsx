@@ -6,12 +6,10 @@ import { View } from 'react-native'
 import { loadScreens } from '@/app/deferred'
 import { StaleNotice, Unloaded } from '@/components/common/ReadState'
 import { Frame, Screen } from '@/components/common/Screen'
-import { pickSpotlight } from '@/components/diary/describe'
 import { DiaryList } from '@/components/diary/DiaryList'
+import { Highlights } from '@/components/diary/Highlights'
 import { HomeHeader } from '@/components/diary/HomeHeader'
 import { HomeSkeleton } from '@/components/diary/HomeSkeleton'
-import { NowCard } from '@/components/diary/NowCard'
-import { ParcelsCard } from '@/components/diary/ParcelsCard'
 import { QuickButtons } from '@/components/diary/QuickButtons'
 import { arrangeDiary } from '@/domain/rules/diary'
 import { useViewpoint } from '@/hooks/clock'
@@ -24,10 +22,9 @@ export function HomeScreen(): ReactElement {
   const view = useViewpoint()
   const read = useHome()
   const home = read.data
-  const diary = useMemo(
-    () => home && arrangeDiary(home.items, view.now, view.timeZone),
-    [home, view]
-  )
+  // A refresh that changes nothing keeps these items, and so redraws next to nothing.
+  const items = home?.items
+  const diary = useMemo(() => items && arrangeDiary(items, view.now, view.timeZone), [items, view])
   const isDrawn = diary !== undefined
   useEffect(() => void (isDrawn && setTimeout(loadScreens)), [isDrawn])
   useEffect(() => {
@@ -48,7 +45,6 @@ export function HomeScreen(): ReactElement {
       isNew={isNew}
     />
   )
-  const quickButtons = user.livesHere && <QuickButtons />
 
   if (!home || !diary) {
     return (
@@ -57,7 +53,7 @@ export function HomeScreen(): ReactElement {
           {header}
           {read.error ? (
             <>
-              {quickButtons}
+              {user.livesHere && <QuickButtons />}
               <Unloaded read={read} />
             </>
           ) : (
@@ -68,18 +64,11 @@ export function HomeScreen(): ReactElement {
     )
   }
 
-  const spotlight = pickSpotlight(
-    [...diary.days.flatMap((day) => day.items), ...diary.later.filter((item) => item.change)],
-    view
-  )
-  const parcels = diary.waiting.filter((item) => item.kind === 'parcel')
   const top = (
     <View className="gap-2.5 pb-1 pt-4">
       {header}
       <StaleNotice read={read} />
-      {spotlight && <NowCard spotlight={spotlight} />}
-      {quickButtons}
-      {parcels.length > 0 && <ParcelsCard parcels={parcels} view={view} />}
+      <Highlights diary={diary} view={view} livesHere={user.livesHere} />
     </View>
   )
   return (
