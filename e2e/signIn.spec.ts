@@ -36,3 +36,25 @@ test('check 1: a new email leads to Onboarding and waits as pending, until the d
   await expect(text(page, 'Wednesday 6 January · Unit 3B')).toBeVisible()
   await expect(button(desk, 'Approve Ada Byron')).toBeHidden()
 })
+
+test.describe('in a building that sends codes only by email', () => {
+  test.use({ ports: { codeSender: { channels: ['email'], send: async () => {} } } })
+
+  test('no screen asks for a phone, and an invitation to one is refused', async ({ phones }) => {
+    const stranger = await phones.open(null)
+    await stranger.getByLabel('Email', { exact: true }).fill('ada@example.com')
+    await button(stranger, 'Send code').click()
+    await expect(button(stranger, 'Use another email')).toBeVisible()
+
+    const tenant = await phones.open('tenant', '/profile')
+    await expect(button(tenant, /tenant@example.com/)).toBeVisible()
+    await expect(text(tenant, 'Add a phone')).toBeHidden()
+
+    const host = await phones.open('resident', '/household?tab=kid')
+    await button(host, /Iris Castellan/).click()
+    await button(host, 'Invite as a member').click()
+    await host.getByLabel('Their email', { exact: true }).fill('202 555 0188')
+    await button(host, 'Invite').click()
+    await expect(text(host, 'This building cannot send sign-in codes by phone.')).toBeVisible()
+  })
+})

@@ -1,18 +1,22 @@
 import { useState } from 'react'
 import type { ReactElement } from 'react'
 
+import { contactField } from '@/components/auth/contactField'
 import { Welcome } from '@/components/auth/Welcome'
 import { Button } from '@/components/common/Button'
 import { CodeField } from '@/components/common/CodeField'
 import { Field } from '@/components/common/Field'
 import { Screen } from '@/components/common/Screen'
 import { Text } from '@/components/common/Text'
+import { sentenceCase } from '@/domain/rules/wording'
+import { useOnlyChannel } from '@/hooks/codeChannels'
 import { requestCode, signIn } from '@/hooks/session'
 import { messageOf } from '@/lib/api/errors'
 import { toast } from '@/lib/toast'
 
 // It is in the first load, so it leaves validation to the server and needs no form library.
 export function SignInScreen(): ReactElement {
+  const { noun, ...keypad } = contactField(useOnlyChannel())
   const [target, setTarget] = useState('')
   const [isSent, setSent] = useState(false)
   const [code, setCode] = useState('')
@@ -47,14 +51,13 @@ export function SignInScreen(): ReactElement {
           detail="Your building’s bookings, parcels and doors, in one place."
         />
         <Field
-          label="Email or phone"
-          icon="mail-outline"
+          label={sentenceCase(noun)}
+          {...keypad}
           hint="We send you a 6-digit code. There is no password."
           value={target}
           onChangeText={setTarget}
           onSubmitEditing={send}
           error={error}
-          inputMode="email"
           autoComplete="username"
           autoCapitalize="none"
           autoCorrect={false}
@@ -72,7 +75,7 @@ export function SignInScreen(): ReactElement {
       <CodeField value={code} onChange={setCode} onComplete={verify} error={error} />
       <Text variant="detail">It is good for 10 minutes.</Text>
       <Button look="secondary" label="Send a new code" onPress={send} />
-      <Button look="link" label="Use another email or phone" onPress={goBack} />
+      <Button look="link" label={`Use another ${noun}`} onPress={goBack} />
     </Screen>
   )
 }

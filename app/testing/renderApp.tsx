@@ -45,6 +45,7 @@ export async function startApp() {
 /** The whole app, signed in as `user` unless that is null, talking to `fakeServer(answers)`. */
 export async function renderApp(answers = {}, user = resident) {
   const server = fakeServer({
+    'GET /auth/channels': { channels: ['email', 'phone'] },
     'GET /home': emptyHome,
     'GET /me': { user, building },
     'GET /messages/unread': { count: 0 },

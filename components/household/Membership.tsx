@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 
 import { View } from 'react-native'
 
+import { contactField } from '@/components/auth/contactField'
 import { Button } from '@/components/common/Button'
 import { FormField } from '@/components/common/FormField'
 import { SwitchRow } from '@/components/common/Row'
@@ -11,14 +12,17 @@ import { FormDialog } from '@/components/profile/FormDialog'
 import { contactInput } from '@/domain/contracts/household'
 import type { HouseholdEntry } from '@/domain/contracts/household'
 import { INVITATION_DAYS } from '@/domain/rules/household'
+import { useOnlyChannel } from '@/hooks/codeChannels'
 import { useSubmit } from '@/hooks/forms'
 import { allowKeycards, inviteMember, removeMember, withdrawInvitation } from '@/hooks/household'
+import { useAccount } from '@/hooks/session'
 import { command } from '@/lib/command'
 import { confirm } from '@/lib/dialog'
 
 type Props = { entry: HouseholdEntry }
 
 function InviteDialog({ entry, onClose }: Props & { onClose: () => void }): ReactElement {
+  const { noun, ...keypad } = contactField(useOnlyChannel())
   const form = useSubmit({
     schema: contactInput,
     defaults: { target: '' },
@@ -28,16 +32,15 @@ function InviteDialog({ entry, onClose }: Props & { onClose: () => void }): Reac
   return (
     <FormDialog
       title={`Invite ${entry.name}`}
-      message="They see the invitation when they sign in with this email or phone."
+      message={`They see the invitation when they sign in with this ${noun}.`}
       action="Invite"
       form={form}
       onClose={onClose}>
       <FormField
         form={form}
         name="target"
-        label="Their email or phone"
-        icon="mail-outline"
-        inputMode="email"
+        label={`Their ${noun}`}
+        {...keypad}
         autoCapitalize="none"
         autoCorrect={false}
         autoFocus
@@ -51,7 +54,7 @@ function Member({ entry: { id, name, mayIssueKeycards } }: Props): ReactElement 
   async function remove(): Promise<void> {
     const message = 'They are signed out, and their passes and upcoming bookings end at once.'
     if (
-      await confirm({ title: `Remove ${name}'s access?`, message, label: 'Remove', danger: true })
+      await confirm({ title: `Remove ${name}’s access?`, message, label: 'Remove', danger: true })
     )
       await command(
         () => removeMember(id),
@@ -62,7 +65,7 @@ function Member({ entry: { id, name, mayIssueKeycards } }: Props): ReactElement 
     <>
       <SwitchRow
         title="May issue keycards"
-        detail="For the household's staff"
+        detail="For the household’s staff"
         value={mayIssueKeycards}
         onChange={(allowed) => void command(() => allowKeycards(id, allowed))}
       />
@@ -73,6 +76,7 @@ function Member({ entry: { id, name, mayIssueKeycards } }: Props): ReactElement 
 
 /** Whether a family or kid entry has an account of its own, and what a resident can do about that. */
 export function Membership({ entry }: Props): ReactElement {
+  const { livesHere } = useAccount().user
   const [isInviting, setInviting] = useState(false)
   return (
     <View className="gap-3 pt-2">
@@ -95,7 +99,7 @@ export function Membership({ entry }: Props): ReactElement {
         </>
       ) : (
         <>
-          <Text tone="muted">A member can book, order and open doors with their own account.</Text>
+          <Text tone="muted">{`A member can ${livesHere ? 'book, order and open doors' : 'read updates and vote'} with their own account.`}</Text>
           <Button
             look="secondary"
             icon="person-add-outline"

@@ -1,8 +1,10 @@
 import { useState } from 'react'
 import type { ReactElement } from 'react'
 
+import { contactField } from '@/components/auth/contactField'
 import { CodeField } from '@/components/common/CodeField'
 import { FormField, useBinding } from '@/components/common/FormField'
+import type { CodeChannel } from '@/domain/contracts/auth'
 import { contactInput } from '@/domain/contracts/household'
 import { contactChangeInput } from '@/domain/contracts/profile'
 import { useSubmit } from '@/hooks/forms'
@@ -10,15 +12,11 @@ import { changeContact, requestContactCode } from '@/hooks/profile'
 
 import { FormDialog } from './FormDialog'
 
-const fields = {
-  email: { label: 'New email', icon: 'mail-outline', inputMode: 'email', autoComplete: 'email' },
-  phone: { label: 'New phone', icon: 'call-outline', inputMode: 'tel', autoComplete: 'tel' }
-} as const
-
-type Props = { channel: keyof typeof fields; onClose: () => void }
+type Props = { channel: CodeChannel; onClose: () => void }
 
 /** Asks for a new email or phone, then for the code sent to it. Both steps share one dialog, since iOS cannot swap two at once. */
 export function ContactDialog({ channel, onClose }: Props): ReactElement {
+  const { noun, icon, inputMode } = contactField(channel)
   const [sentTo, setSentTo] = useState<string>()
   const asking = useSubmit({
     schema: contactInput,
@@ -45,7 +43,7 @@ export function ContactDialog({ channel, onClose }: Props): ReactElement {
     </FormDialog>
   ) : (
     <FormDialog
-      title={`Your ${channel}`}
+      title={`Your ${noun}`}
       message="We send a code to it. Once confirmed, you can sign in with it."
       action="Send code"
       form={asking}
@@ -53,7 +51,10 @@ export function ContactDialog({ channel, onClose }: Props): ReactElement {
       <FormField
         form={asking}
         name="target"
-        {...fields[channel]}
+        label={`New ${noun}`}
+        icon={icon}
+        inputMode={inputMode}
+        autoComplete={inputMode}
         autoCapitalize="none"
         autoCorrect={false}
         autoFocus

@@ -6,12 +6,18 @@ import { View } from 'react-native'
 import { FormField } from '@/components/common/FormField'
 import { Row } from '@/components/common/Row'
 import { nameInput } from '@/domain/contracts/profile'
+import { useOnlyChannel } from '@/hooks/codeChannels'
 import { useSubmit } from '@/hooks/forms'
 import { editProfile } from '@/hooks/profile'
 import { useAccount } from '@/hooks/session'
 
 import { ContactDialog } from './ContactDialog'
 import { FormDialog } from './FormDialog'
+
+const contacts = [
+  { channel: 'email', title: 'Email', icon: 'mail-outline', none: 'Add an email' },
+  { channel: 'phone', title: 'Phone', icon: 'call-outline', none: 'Add a phone' }
+] as const
 
 function NameDialog({ name, onClose }: { name: string; onClose: () => void }): ReactElement {
   const form = useSubmit({
@@ -37,7 +43,9 @@ function NameDialog({ name, onClose }: { name: string; onClose: () => void }): R
 }
 
 export function PersonalDetails(): ReactElement {
-  const { name, email, phone } = useAccount().user
+  const { user } = useAccount()
+  const { name } = user
+  const onlyChannel = useOnlyChannel()
   const [editing, setEditing] = useState<'name' | 'email' | 'phone'>()
   const close = (): void => setEditing(undefined)
   return (
@@ -45,18 +53,19 @@ export function PersonalDetails(): ReactElement {
       {name ? (
         <Row icon="person-outline" title="Name" detail={name} onPress={() => setEditing('name')} />
       ) : null}
-      <Row
-        icon="mail-outline"
-        title="Email"
-        detail={email ?? 'Add an email'}
-        onPress={() => setEditing('email')}
-      />
-      <Row
-        icon="call-outline"
-        title="Phone"
-        detail={phone ?? 'Add a phone'}
-        onPress={() => setEditing('phone')}
-      />
+      {contacts.map(({ channel, none, ...row }) => {
+        // A new one must be confirmed by a code sent to it.
+        const canChange = !onlyChannel || onlyChannel === channel
+        if (!canChange && !user[channel]) return null
+        return (
+          <Row
+            key={channel}
+            {...row}
+            detail={user[channel] ?? none}
+            onPress={canChange ? () => setEditing(channel) : undefined}
+          />
+        )
+      })}
       {editing === 'name' ? (
         <NameDialog name={name} onClose={close} />
       ) : (

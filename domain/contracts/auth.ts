@@ -49,6 +49,9 @@ export const signedIn = z.object({
 })
 export type SignedIn = z.infer<typeof signedIn>
 
+const codeChannel = z.enum(['email', 'phone'])
+export type CodeChannel = z.infer<typeof codeChannel>
+
 export const contact = requiredText(254, 'Enter an email or a phone number.')
 export const signInCode = z
   .string()
@@ -62,6 +65,11 @@ export const onboardingInput = z.object({
 })
 
 export const authContract = {
+  'GET /auth/channels': {
+    summary: 'The ways in which the building can send a code',
+    access: 'public',
+    response: z.object({ channels: z.array(codeChannel) })
+  },
   'POST /auth/request-code': {
     summary: 'Send a sign-in code to an email or a phone',
     access: 'public',

@@ -13,6 +13,7 @@ import { endSessions, forgetExpired, rotate, startSession } from './sessions'
 
 export const authFeature: Feature = {
   routes: implement(authContract, {
+    'GET /auth/channels': async ({ ports }) => ({ channels: ports.codeSender.channels }),
     'POST /auth/request-code': {
       unwrapped: async (ctx, { body, address }) => {
         await sendCode(

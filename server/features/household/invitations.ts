@@ -61,7 +61,12 @@ export async function invite(
   const entry = await entryToChange(ctx, id)
   enforce(!canBeMember(entry.kind) && 'Only family and kids can be members.')
   if (entry.userId) throw new Refusal('conflict', `${entry.name} is already a member.`)
-  const { target } = parseContact(typed, ctx.building.phoneCountry, 'target')
+  const { channel, target } = parseContact(typed, ctx.building.phoneCountry, 'target')
+  enforce(
+    !ctx.ports.codeSender.channels.includes(channel) &&
+      `This building cannot send sign-in codes by ${channel}.`,
+    'target'
+  )
   enforce(
     [actor.email, actor.phone].includes(target) && 'That is your own. Enter theirs.',
     'target'

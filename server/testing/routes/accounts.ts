@@ -27,6 +27,7 @@ async function invitation(scene: Scene, who) {
 
 export const accountRoutes: Table = {
   'GET /health': { may: anyone },
+  'GET /auth/channels': { may: anyone },
   'POST /auth/request-code': {
     may: anyone,
     call: sending((scene) => ({ email: scene.newEmail() }))
