@@ -12,7 +12,14 @@ import {
   takenSeats
 } from '@/domain/rules/slots'
 import type { Capacity, Occupant, OpeningHours } from '@/domain/rules/slots'
-import { dateIn, dayRange, instantAt, minutesBetween, wallClock } from '@/domain/rules/time'
+import {
+  dateIn,
+  dayRange,
+  instantAt,
+  minutesBetween,
+  overlaps,
+  wallClock
+} from '@/domain/rules/time'
 import type { PlainDate, TimeRange } from '@/domain/rules/time'
 import { remember } from '@/server/core/context'
 import type { ActorContext, Context } from '@/server/core/context'
@@ -103,9 +110,18 @@ export async function firstFreeSlot(
   return null
 }
 
-/** The next free slot on an earlier booking's weekday and time, other than that booking's own. */
+const hasBooked = async (
+  ctx: ActorContext,
+  bookable: Bookable,
+  range: TimeRange
+): Promise<boolean> =>
+  (await bookingsAround(ctx, bookable, range)).some(
+    (each) => each.userId === ctx.actor.id && !each.holdUntil && overlaps(each, range)
+  )
+
+/** The next free slot on an earlier booking's weekday and time that the caller has not booked. */
 export async function slotAgain(
-  ctx: Context,
+  ctx: ActorContext,
   bookable: Bookable,
   earlier: TimeRange & { seats: number[]; status: string }
 ): Promise<OfferedSlot> {
@@ -121,14 +137,11 @@ export async function slotAgain(
     durationMin: minutesBetween(earlier.start, earlier.end),
     seats: earlier.seats
   }
-  const slot = await firstFreeSlot(
-    ctx,
-    bookable,
-    habit,
-    dates,
-    (range) => earlier.status === 'cancelled' || range.start > earlier.start
-  )
-  if (!slot)
-    throw new Refusal('slot_taken', 'That weekday and time is no longer free. Pick another time.')
-  return slot
+  const suits = (range: TimeRange): boolean =>
+    earlier.status === 'cancelled' || range.start > earlier.start
+  for (const date of dates) {
+    const slot = await firstFreeSlot(ctx, bookable, habit, [date], suits)
+    if (slot && !(await hasBooked(ctx, bookable, slot))) return slot
+  }
+  throw new Refusal('slot_taken', 'That weekday and time is no longer free. Pick another time.')
 }

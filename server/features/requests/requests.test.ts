@@ -90,7 +90,7 @@ test('an Undo that no longer fits names the date and restores nothing', async ()
   })
   expect(answer).toMatchObject({
     status: 409,
-    body: { message: 'Thu 21 Jan, 1:00 PM: That time is fully booked.' }
+    body: { message: 'Thu 21 Jan, 1:00\u00a0PM: That time is fully booked.' }
   })
   expect((await me.get('/home')).items).toEqual([])
 })
@@ -118,6 +118,11 @@ test('"Book again" finds the next free slot on the same weekday and time', async
   await fill('14')
   server.clock.set(ny('01-09 09:00'))
   expect((await me.get(`/service-requests/${id}/again`)).start).toBe(on('21'))
+})
+
+test('"Book again" passes over the dates that the caller already has', async () => {
+  const [{ id }] = (await fourThursdays()).created
+  expect((await me.get(`/service-requests/${id}/again`)).start).toBe(ny('02-04 13:00'))
 })
 
 test('the desk assigns a request and finishes it, which charges the household once', async () => {
