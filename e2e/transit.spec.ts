@@ -12,7 +12,7 @@ test('check 11: offline, the cached transit times carry a timestamp', async ({ p
   await page.context().setOffline(true)
   await phones.travelTo(ny('01-06 08:20'))
 
-  await expect(text(page, /^Offline · updated 8:00 AM/).first()).toBeVisible()
+  await expect(text(page, /^Offline · updated 8:00\sAM/).first()).toBeVisible()
   await expect(text(page, 'Near the building · as of 8:00 AM')).toBeVisible()
   await expect(text(page, 'Metro A to Airport').first()).toBeVisible()
   await expect(text(page, '8:25 AM')).toBeVisible()

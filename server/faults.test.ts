@@ -125,7 +125,7 @@ test(
     await load.state.server.stop('SIGKILL')
     load.state.server = await startProcess(load.storage, { DEMO_NOW: ny('01-12 09:30') })
     const later = load.as(await load.state.server.signIn('new'))
-    await vi.waitUntil(() => later.find('/notifications', 'Game room at 10:00 AM'), patiently)
+    await vi.waitUntil(() => later.find('/notifications', 'Game room at 10:00\u00a0AM'), patiently)
   }
 )
 

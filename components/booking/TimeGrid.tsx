@@ -7,7 +7,7 @@ import { rangeFrom } from '@/domain/rules/slots'
 import { overlaps } from '@/domain/rules/time'
 import { formatTime } from '@/domain/rules/wording'
 import { useViewpoint } from '@/hooks/clock'
-import { useCramped } from '@/hooks/layout'
+import { useTimeColumns } from '@/hooks/layout'
 import type { SlotChoice } from '@/hooks/slots'
 
 import { Cells } from './Cells'
@@ -22,7 +22,7 @@ export function TimeGrid({
   seatCount
 }: Props): ReactElement {
   const view = useViewpoint()
-  const columns = useCramped() ? 3 : 4
+  const columns = useTimeColumns()
   const chosen = range && fitsGrid(slots, range) ? range : null
 
   function cellOf(slot: Slot): Cell {
@@ -35,7 +35,7 @@ export function TimeGrid({
       return {
         label,
         spokenLabel: `${label}, not free for that long`,
-        caption: 'Too short',
+        caption: 'Won’t fit',
         look: 'unfit'
       }
     const caption =

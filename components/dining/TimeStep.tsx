@@ -3,7 +3,10 @@ import type { ReactElement } from 'react'
 
 import { View } from 'react-native'
 
+import { Cells } from '@/components/booking/Cells'
+import type { Cell } from '@/components/booking/Cells'
 import { ChipGroup } from '@/components/common/ChipGroup'
+import { Labelled } from '@/components/common/Labelled'
 import { Notice } from '@/components/common/Notice'
 import { Row } from '@/components/common/Row'
 import { Screen } from '@/components/common/Screen'
@@ -17,10 +20,12 @@ import {
   PREP_MINUTES
 } from '@/domain/rules/orders'
 import { addDays, dateIn } from '@/domain/rules/time'
+import type { Instant } from '@/domain/rules/time'
 import { formatTime } from '@/domain/rules/wording'
 import { answer } from '@/hooks/cart'
 import type { Cart } from '@/hooks/cart'
 import { useViewpoint } from '@/hooks/clock'
+import { useTimeColumns } from '@/hooks/layout'
 import { dayLabel, isAway } from '@/utils/when'
 
 export function TimeStep({ venue, chosen }: { venue: Venue; chosen: Cart['time'] }): ReactElement {
@@ -33,6 +38,16 @@ export function TimeStep({ venue, chosen }: { venue: Venue; chosen: Cart['time']
     .map((date) => ({ date, times: orderTimes(venue, date, now, timeZone) }))
     .filter(({ times }) => times.length > 0)
   const day = days.find(({ date }) => date === picked) ?? days[0]
+  const columns = useTimeColumns()
+  function cellOf(time: Instant): Cell {
+    const label = formatTime(time, view)
+    return {
+      label,
+      spokenLabel: label,
+      look: time === chosen ? 'chosen' : 'free',
+      onPress: () => answer({ time })
+    }
+  }
   return (
     <Screen>
       <View className="gap-1">
@@ -58,12 +73,9 @@ export function TimeStep({ venue, chosen }: { venue: Venue; chosen: Cart['time']
         value={day?.date}
         onChange={setPicked}
       />
-      <ChipGroup
-        label={isAway(view) ? 'Time at the building' : 'Time'}
-        options={(day?.times ?? []).map((time) => ({ value: time, label: formatTime(time, view) }))}
-        value={chosen}
-        onChange={(time) => answer({ time })}
-      />
+      <Labelled label={isAway(view) ? 'Time at the building' : 'Time'}>
+        <Cells label="Time" role="radio" columns={columns} cells={(day?.times ?? []).map(cellOf)} />
+      </Labelled>
     </Screen>
   )
 }

@@ -21,7 +21,7 @@ test('a warning names every clashing ingredient, and only the diets that they br
 })
 
 test.each([
-  ['10:50', undefined, /serves from 11:00 AM to 11:00 PM/],
+  ['10:50', undefined, /serves from 11:00\u00a0AM to 11:00\u00a0PM/],
   ['11:00', undefined, null],
   ['22:40', undefined, /serves from/],
   ['08:00', '11:00', null],

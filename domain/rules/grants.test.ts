@@ -82,6 +82,6 @@ test('a code is read however it is typed', () => {
 
 test('overnight hours say so', () => {
   expect(formatSchedule({ weekdays: [5], startTime: '22:00', endTime: '06:00' }, 'en-US')).toBe(
-    'Fri, 10:00 PM to 6:00 AM the next day'
+    'Fri, 10:00\u00a0PM to 6:00\u00a0AM the next day'
   )
 })

@@ -20,13 +20,13 @@ const monthNames = [
 
 const clockFormats = new Map<string, Intl.DateTimeFormat>()
 
-/** "7:00 PM", for a minute counted from midnight. */
+/** "7:00 PM", for a minute counted from midnight. Its space never breaks a line. */
 export function formatMinute(minute: number, locale: string): string {
   const format =
     clockFormats.get(locale) ??
     new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' })
   clockFormats.set(locale, format)
-  return format.format(minute * 60_000).replace(/\s/g, ' ')
+  return format.format(minute * 60_000).replace(/\s/g, '\u00a0')
 }
 
 export const formatTime = (instant: Instant, place: Place): string =>

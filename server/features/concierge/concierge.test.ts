@@ -24,7 +24,9 @@ test('a request shows on Home, in the queue and in the desk’s thread', async (
     { kind: 'concierge', status: 'requested', start: ny('01-08 19:30') }
   ])
   expect(await inQueue()).toMatchObject([{ id: asked.id, unitNumber: '2C', detail: 'By a window' }])
-  expect(await lastMessage()).toBe('Please book: Table for four, Fri 8 Jan, 7:30 PM\nBy a window')
+  expect(await lastMessage()).toBe(
+    'Please book: Table for four, Fri 8 Jan, 7:30\u00a0PM\nBy a window'
+  )
 })
 
 test('once confirmed it leaves the queue at its time, and Home at the end of its day', async () => {

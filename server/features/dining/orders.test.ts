@@ -111,7 +111,7 @@ test('bad orders are refused with their cause, and leave nothing behind', async 
     [{ lines: elsewhere.lines }, 404, 'dish'],
     [{ venueId: line.itemId }, 404, 'venue'],
     [elsewhere, 409, 'Shrimp gyoza is sold out'],
-    [{ forTime: ny('01-06 18:00') }, 422, 'serves from 7:00 AM to 6:00 PM'],
+    [{ forTime: ny('01-06 18:00') }, 422, 'serves from 7:00\u00a0AM to 6:00\u00a0PM'],
     [{ forTime: ny('01-14 09:00') }, 422, '7 days ahead'],
     [{ expectedTotal: 1100 }, 409, 'now $12.00']
   ])

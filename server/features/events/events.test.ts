@@ -80,7 +80,7 @@ describe('booking', () => {
     await server.work()
     await book(me, event, 2)
     await server.work()
-    expect(await notices(me)).toMatchObject([{ title: 'Quiz night at 10:00 PM' }])
+    expect(await notices(me)).toMatchObject([{ title: 'Quiz night at 10:00\u00a0PM' }])
 
     server.clock.set(quiz.end)
     expect(await me.find('/events', quiz.title)).toBeUndefined()
@@ -174,7 +174,7 @@ describe('changes by staff', () => {
     server.clock.set(ny('01-12 21:30'))
     await server.work()
     expect((await notices(me)).map(({ title }) => title)).toEqual([
-      'Quiz night at 10:00 PM',
+      'Quiz night at 10:00\u00a0PM',
       'Quiz night moved'
     ])
   })

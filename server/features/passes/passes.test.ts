@@ -115,7 +115,7 @@ test('the visitor’s page needs no account, escapes the name and tells nothing 
   expect(pass.url).toBe(`${server.origin}/visit/${pass.code}`)
   const page = () => server.anonymous.get(`/visit/${pass.code}`)
 
-  expect(await page()).toMatch(/&#60;b&#62;Ada.*6:00 PM.*<svg/s)
+  expect(await page()).toMatch(/&#60;b&#62;Ada.*6:00\u00a0PM.*<svg/s)
   expect(await page()).not.toMatch(/<b>|Maya|Castellan|\b4B\b|floor/)
   await me.post(`/passes/${pass.id}/revoke`)
   expect(await page()).toContain('no longer valid')

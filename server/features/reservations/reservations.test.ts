@@ -176,7 +176,7 @@ describe('with time', () => {
       server.clock.set(ny(`01-12 ${time}`))
       await Promise.all([server.work(), server.work()])
     }
-    expect(await notices(me)).toEqual(['Meeting room at 3:00 PM'])
+    expect(await notices(me)).toEqual(['Meeting room at 3:00\u00a0PM'])
   })
 
   test('catering is charged once, when the booking ends, at the server’s price', async () => {

@@ -50,7 +50,7 @@ async function board(now = START, query = '?lat=10&lng=20') {
 const summary = async (now?) =>
   (await board(now)).items.map(
     ({ departure, stopId, tripId }) =>
-      `${formatTime(departure, server.runtime.building)} ${stopId} ${tripId}`
+      `${formatTime(departure, server.runtime.building).replace(/\s/, ' ')} ${stopId} ${tripId}`
   )
 
 describe('times', () => {
