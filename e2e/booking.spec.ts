@@ -185,3 +185,91 @@ test('from another zone, a resident books again from the history and moves seats
     seats: [5, 6, 7]
   })
 })
+
+test('rebooking what the desk cancelled keeps its length and seats, and clears the old row', async ({
+  phones,
+  server
+}) => {
+  const [me, desk] = await Promise.all(['new', 'desk'].map(server.as))
+  const { id } = await me.post('/reservations', {
+    amenityId: (await me.find('/amenities', 'Private cinema')).id,
+    start: ny('01-08 15:00'),
+    end: ny('01-08 17:00'),
+    seats: [3, 4],
+    confirm: true
+  })
+  await desk.post(`/reservations/${id}/cancel`, { reason: 'A repair' })
+  const page = await phones.open('new')
+  const cancelled = button(page, /^Private cinema, Friday 8.*Cancelled, A repair$/)
+
+  await button(page, 'Pick another time: Private cinema').click()
+  await expect(button(page, 'Confirm')).toBeDisabled()
+  await page.getByRole('link', { name: /back/i }).click()
+  await expect(cancelled).toBeVisible()
+
+  await button(page, 'Pick another time: Private cinema').click()
+  await radio(page, /^6:00 PM/).click()
+  await button(page, 'Confirm').click()
+  await expect(
+    button(page, 'Private cinema, Friday 8, 6:00 PM to 8:00 PM, Seats 3, 4')
+  ).toBeVisible()
+  await expect(cancelled).toBeHidden()
+})
+
+test('"Book again" names the price, and clears the row that the desk cancelled', async ({
+  phones,
+  server
+}) => {
+  const [me, desk] = await Promise.all(['new', 'desk'].map(server.as))
+  const { created } = await me.post('/service-requests', {
+    serviceId: (await me.find('/services', 'Laundry pickup')).id,
+    slotStart: ny('01-08 09:00')
+  })
+  await desk.post(`/service-requests/${created[0].id}/cancel`, { reason: 'No driver' })
+  const page = await phones.open('new')
+  await button(page, /^Actions for Laundry pickup/).click()
+  await button(page, 'Book again').click()
+  await expect(page.getByRole('dialog')).toContainText('$18.00')
+  await button(page, 'Confirm').click()
+  await expect(button(page, /^Laundry pickup, .*Requested$/)).toBeVisible()
+  await expect(button(page, /^Laundry pickup, .*Cancelled/)).toBeHidden()
+})
+
+test('a time that a neighbour took since the grid was drawn is refused, and the grid catches up', async ({
+  phones,
+  server
+}) => {
+  const neighbour = await server.as('unit2a')
+  const { id } = await neighbour.find('/amenities', 'Meeting room')
+  const page = await phones.open('new', `/amenities/${id}?date=2027-01-07`)
+  await expect(radio(page, '10:00 AM')).toBeEnabled()
+  // Connecting the socket loads the grid once more.
+  await page.waitForLoadState('networkidle')
+  await neighbour.post('/reservations', {
+    amenityId: id,
+    start: ny('01-07 10:00'),
+    end: ny('01-07 11:00'),
+    confirm: true
+  })
+
+  await radio(page, '10:00 AM').click()
+  await expect(text(page, 'That time is already taken.')).toBeVisible()
+  await expect(radio(page, '10:30 AM, unavailable')).toBeDisabled()
+  await expect(button(page, 'Confirm')).toBeDisabled()
+})
+
+test('at 320 wide with 200% text, every time of the grid stays on one line', async ({ phones }) => {
+  const page = await phones.open('new', '/amenities?date=2027-01-07', {
+    viewport: { width: 320, height: 640 }
+  })
+  const devtools = await page.context().newCDPSession(page)
+  await devtools.send('Page.setFontSizes', { fontSizes: { standard: 32 } })
+  await page.reload()
+  await button(page, /^Loading dock/).click()
+  await expect(radio(page, '10:00 AM')).toBeVisible()
+  const heights = await page
+    .getByRole('radio')
+    .getByText(/[AP]M$/)
+    .evaluateAll((times) => times.map((time) => time.clientHeight))
+  expect(new Set(heights).size).toBe(1)
+})

@@ -52,3 +52,21 @@ test('with no vehicle, adding one leads on to calling it', async ({ phones }) =>
   await button(page, 'Ask the valet').click()
   await expect(button(page, 'Cancel request')).toBeVisible()
 })
+
+test('calling the car in place of a call that the desk cancelled clears that one', async ({
+  phones,
+  server
+}) => {
+  const [me, desk] = await Promise.all(['resident', 'desk'].map(server.as))
+  const { vehicles } = await me.get('/valet')
+  const { id } = await me.post('/valet-requests', {
+    vehicleEntryId: vehicles[0].id,
+    pickupPoint: 'Garage exit'
+  })
+  await desk.post(`/queue/valet/${id}/status`, { status: 'cancelled', reason: 'The ramp is shut' })
+  const page = await phones.open('resident', `/diary/valet/${id}`)
+  await expect(text(page, 'Cancelled by the desk: The ramp is shut')).toBeVisible()
+  await button(page, 'Pick another time').click()
+  await button(page, 'Ask the valet').click()
+  await expect.poll(async () => (await me.get(`/diary/valet/${id}`)).change).toBeFalsy()
+})

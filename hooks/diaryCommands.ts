@@ -1,3 +1,4 @@
+import type { DiaryItem } from '@/domain/contracts/home'
 import type { Parcel } from '@/domain/contracts/parcels'
 import type { RequestInput, ServiceRequest } from '@/domain/contracts/requests'
 import type { Reservation } from '@/domain/contracts/reservations'
@@ -6,6 +7,7 @@ import type { ParcelHandling } from '@/domain/contracts/vocabulary'
 import type { CancelScope } from '@/domain/rules/series'
 import { countOf, formatMoment, formatSeats, joinParts } from '@/domain/rules/wording'
 import { request } from '@/lib/api/request'
+import { refresh } from '@/lib/cache'
 import { command } from '@/lib/command'
 import { currentAccount } from '@/lib/session'
 
@@ -63,6 +65,17 @@ export const nextSlotLike = ({ kind, id }: Reservation | ServiceRequest): Promis
   request(
     kind === 'reservation' ? 'GET /reservations/:id/again' : 'GET /service-requests/:id/again',
     { params: { id } }
+  )
+
+export const currentPrice = async (serviceId: string): Promise<number | undefined> =>
+  (await request('GET /services')).items.find(({ id }) => id === serviceId)?.price
+
+/** Booking in place of what the desk cancelled shows that the cancellation was seen. */
+export const retireCancelled = ({ kind, id }: Pick<DiaryItem, 'kind' | 'id'>): Promise<void> =>
+  request('POST /diary/:kind/:id/acknowledge', { params: { kind, id } }).then(
+    () => refresh('diary.changed'),
+    // The new booking stands, and the old row keeps its OK.
+    () => {}
   )
 
 export const requestHandling = (parcels: Parcel[], handling: ParcelHandling): Promise<unknown> =>

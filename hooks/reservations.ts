@@ -15,8 +15,8 @@ export const useAmenities = (): Read<Amenity[]> =>
 export const useReservations = (enabled: boolean): PagedRead<Reservation> =>
   useList('GET /reservations', {}, { refreshOn: ['diary.changed'], enabled })
 
-export const useReservation = (id: string): Read<Reservation> =>
-  useRead('GET /reservations/:id', { params: { id } }, { keep: false })
+export const useReservation = (id = ''): Read<Reservation> =>
+  useRead('GET /reservations/:id', { params: { id } }, { keep: false, enabled: id !== '' })
 
 export const reserve = (body: ReservationInput): Promise<Reservation> =>
   request('POST /reservations', { body })

@@ -2,12 +2,14 @@ import type { ReactElement } from 'react'
 
 import { FormField, useBinding } from '@/components/common/FormField'
 import { reservationDetails } from '@/domain/contracts/reservations'
-import type { Amenity } from '@/domain/contracts/reservations'
+import type { Amenity, Reservation } from '@/domain/contracts/reservations'
 import { formatMoney, totalOf } from '@/domain/rules/money'
+import { lengthOnGrid } from '@/domain/rules/slotChoice'
 import { amenityCapacity } from '@/domain/rules/slots'
 import type { TimeRange } from '@/domain/rules/time'
 import { formatSeats, joinParts } from '@/domain/rules/wording'
 import { useViewpoint } from '@/hooks/clock'
+import { retireCancelled } from '@/hooks/diaryCommands'
 import { useSubmit } from '@/hooks/forms'
 import { useHold } from '@/hooks/hold'
 import { useDayGrid, useSlotChoice } from '@/hooks/slots'
@@ -21,15 +23,30 @@ import { SlotPicker } from './SlotPicker'
 import { Subject } from './Subject'
 import { amenityTerms } from './wording'
 
-export function AmenityForm({ amenity, date }: { amenity: Amenity; date?: string }): ReactElement {
+type Props = {
+  amenity: Amenity
+  date?: string
+  /** An earlier booking, whose length, seats and notes are copied. */
+  like?: Reservation
+}
+
+export function AmenityForm({ amenity, date, like }: Props): ReactElement {
   const view = useViewpoint()
   const { seated } = amenityCapacity(amenity)
-  const choice = useSlotChoice(amenity, { date }, { keepsTime: false })
+  const choice = useSlotChoice(
+    amenity,
+    {
+      date,
+      minutes: like && lengthOnGrid(like, amenity),
+      seats: like?.seats.filter((seat) => seated && seat <= amenity.capacity)
+    },
+    { keepsTime: false }
+  )
   const hold = useHold(amenity.id, seated ? null : choice.range)
   const grid = useDayGrid({ of: 'amenities', id: amenity.id }, choice)
   const form = useSubmit({
     schema: reservationDetails.omit({ seats: true }),
-    defaults: { notes: '', cateringItems: [] },
+    defaults: { notes: like?.notes ?? '', cateringItems: [] },
     send: (details) =>
       hold.confirm({ ...(choice.range as TimeRange), ...details, seats: grid.seats }),
     onDone(made) {
@@ -38,6 +55,7 @@ export function AmenityForm({ amenity, date }: { amenity: Amenity; date?: string
         detail: joinParts(rangeLabel(made, view), formatSeats(made.seats))
       })
       goToTab('Home')
+      if (like?.change?.type === 'cancelled') void retireCancelled(like)
     }
   })
   const catering = useBinding({ form, name: 'cateringItems' })

@@ -6,8 +6,8 @@ import { FormField } from '@/components/common/FormField'
 import { reason } from '@/domain/contracts/fields'
 import type { ServiceRequest } from '@/domain/contracts/requests'
 import type { Amenity, Reservation, ReservationMove } from '@/domain/contracts/reservations'
+import { lengthOnGrid } from '@/domain/rules/slotChoice'
 import type { OpeningHours } from '@/domain/rules/slots'
-import { minutesBetween } from '@/domain/rules/time'
 import type { TimeRange } from '@/domain/rules/time'
 import { formatSeats, joinParts } from '@/domain/rules/wording'
 import { useViewpoint } from '@/hooks/clock'
@@ -43,7 +43,7 @@ export function MoveForm({ item, hours, amenity, send }: Props): ReactElement {
           of: 'amenities' as const,
           id: item.amenityId,
           seats: item.seats,
-          minutes: Math.ceil(minutesBetween(start, end) / hours.slotMin) * hours.slotMin
+          minutes: lengthOnGrid(item, hours)
         }
       : { of: 'services' as const, id: item.serviceId, seats: [], minutes: hours.slotMin }
   const choice = useSlotChoice(hours, { start, minutes, seats }, { keepsTime: true })

@@ -11,6 +11,7 @@ import { serviceHours } from '@/domain/rules/slots'
 import type { Instant } from '@/domain/rules/time'
 import { formatShortDate, joinParts, sentenceCase } from '@/domain/rules/wording'
 import { useViewpoint } from '@/hooks/clock'
+import { retireCancelled } from '@/hooks/diaryCommands'
 import { useSubmit } from '@/hooks/forms'
 import { bookService } from '@/hooks/requests'
 import { useDayGrid, useSlotChoice } from '@/hooks/slots'
@@ -72,6 +73,7 @@ export function ServiceForm({ service, date, like, fills, renews }: Props): Reac
       }),
     onDone(booked) {
       goToTab('Home')
+      if (like?.change?.type === 'cancelled') void retireCancelled(like)
       void announceBooked(booked, view)
     }
   })

@@ -4,9 +4,10 @@ import type { ServiceRequest } from '@/domain/contracts/requests'
 import type { Reservation } from '@/domain/contracts/reservations'
 import type { OfferedSlot } from '@/domain/contracts/slots'
 import { phaseOf } from '@/domain/rules/diary'
+import { formatMoney } from '@/domain/rules/money'
 import { minutesBetween } from '@/domain/rules/time'
 import { formatSeats, formatTime, joinParts } from '@/domain/rules/wording'
-import { nextSlotLike } from '@/hooks/diaryCommands'
+import { nextSlotLike, retireCancelled } from '@/hooks/diaryCommands'
 import { hasCode } from '@/lib/api/errors'
 import { reportFailure } from '@/lib/command'
 import { addToCalendar } from '@/lib/device/calendar'
@@ -70,7 +71,9 @@ export const moveAction = (run: () => void): DiaryAction => ({
 })
 
 type Again = {
-  price?: string
+  /** What it costs now, which may not be what it cost then. */
+  price?: () => Promise<number | undefined>
+  /** Resolves with undefined if it failed. */
   book: (slot: OfferedSlot) => Promise<unknown>
   pickAnother: () => void
 }
@@ -82,17 +85,22 @@ export function bookAgainAction(
   { price, book, pickAnother }: Again
 ): DiaryAction {
   async function offer(): Promise<void> {
-    const slot = await nextSlotLike(item)
+    const [slot, amount] = await Promise.all([nextSlotLike(item), price?.()])
     const choice = await choose({
       title: `Book ${item.title} again`,
-      message: joinParts(rangeLabel(slot, view), formatSeats(slot.seats), price),
+      message: joinParts(
+        rangeLabel(slot, view),
+        formatSeats(slot.seats),
+        amount ? formatMoney(amount, view) : null
+      ),
       choices: [
         { label: 'Pick another time', value: 'other', icon: 'time-outline' },
         { label: 'Confirm', value: 'book', tone: 'primary' }
       ]
     })
-    if (choice === 'book') await book(slot)
     if (choice === 'other') pickAnother()
+    const made = choice === 'book' && (await book(slot))
+    if (made && item.change?.type === 'cancelled') await retireCancelled(item)
   }
   return {
     label: 'Book again',

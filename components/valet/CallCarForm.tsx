@@ -16,6 +16,7 @@ import type { ValetOptions } from '@/domain/contracts/valet'
 import { addDays, addMinutes, instantAt, wallClock } from '@/domain/rules/time'
 import { VALET_DAYS_AHEAD } from '@/domain/rules/valet'
 import { useViewpoint } from '@/hooks/clock'
+import { retireCancelled } from '@/hooks/diaryCommands'
 import { useSubmit } from '@/hooks/forms'
 import { callCar } from '@/hooks/valet'
 import { replaceWith } from '@/lib/navigation'
@@ -35,9 +36,11 @@ const minuteOf = (time: string): number => Number(time.slice(0, 2)) * 60 + Numbe
 /** `children` go above the fields. */
 export function CallCarForm({
   options: { vehicles, pickupPoints },
+  replaces,
   children
 }: {
   options: ValetOptions
+  replaces?: string
   children: ReactNode
 }): ReactElement {
   const view = useViewpoint()
@@ -56,7 +59,10 @@ export function CallCarForm({
         ...request,
         at: later ? instantAt(date, minuteOf(time), view.timeZone) : undefined
       }),
-    onDone: ({ id }) => replaceWith('DiaryItem', { kind: 'valet', id })
+    onDone({ id }) {
+      replaceWith('DiaryItem', { kind: 'valet', id })
+      if (replaces) void retireCancelled({ kind: 'valet', id: replaces })
+    }
   })
   const [later, pickupPoint] = useWatch({ control: form.control, name: ['later', 'pickupPoint'] })
   const { onChange: setPickupPoint } = useBinding({ form, name: 'pickupPoint' })

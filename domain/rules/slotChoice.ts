@@ -2,7 +2,7 @@ import { nthDate, seriesStarts } from './series'
 import type { Repeat } from './series'
 import { daySlots } from './slots'
 import type { OpeningHours } from './slots'
-import { addDays, dateIn, instantAt, overlaps, wallClock } from './time'
+import { addDays, dateIn, instantAt, minutesBetween, overlaps, wallClock } from './time'
 import type { Instant, PlainDate, TimeRange } from './time'
 
 type GridSlot = TimeRange & { free: boolean; takenSeats?: number[] }
@@ -15,6 +15,10 @@ export function firstOpenDate(hours: OpeningHours, now: Instant, zone: string): 
 
 export const sameTimeOn = (date: PlainDate, like: Instant, zone: string): Instant =>
   instantAt(date, wallClock(like, zone).minute, zone)
+
+/** A booking's length in whole slots, whose own length may have changed since it was made. */
+export const lengthOnGrid = ({ start, end }: TimeRange, { slotMin }: OpeningHours): number =>
+  Math.ceil(minutesBetween(start, end) / slotMin) * slotMin
 
 /** Whether the range is made of whole slots of the grid, all of them free. */
 export function fitsGrid(grid: GridSlot[], range: TimeRange): boolean {

@@ -3,7 +3,7 @@ import type { Routes } from '@/lib/navigation'
 declare global {
   interface ScreenParams {
     Amenities: { date?: string } | undefined
-    Amenity: { id: string; date?: string }
+    Amenity: { id: string; date?: string; like?: string }
     Services: { date?: string } | undefined
     Service: { id: string; date?: string; like?: string; fills?: string; renew?: 'yes' }
     MoveReservation: { id: string }

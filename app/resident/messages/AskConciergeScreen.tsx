@@ -8,6 +8,7 @@ import { DESK } from '@/domain/rules/messages'
 import { addDays } from '@/domain/rules/time'
 import { useViewpoint } from '@/hooks/clock'
 import { askConcierge } from '@/hooks/concierge'
+import { retireCancelled } from '@/hooks/diaryCommands'
 import { useSubmit } from '@/hooks/forms'
 import { replaceWith } from '@/lib/navigation'
 import type { ScreenProps } from '@/lib/navigation'
@@ -16,10 +17,11 @@ import { isAway } from '@/utils/when'
 
 export function AskConciergeScreen({ route }: ScreenProps<'AskConcierge'>): ReactElement {
   const view = useViewpoint()
+  const { title = '', replaces } = route.params ?? {}
   const form = useSubmit({
     schema: conciergeInput,
     defaults: {
-      title: route.params?.title ?? '',
+      title,
       date: addDays(view.today, 1),
       time: '19:00',
       notes: ''
@@ -28,6 +30,7 @@ export function AskConciergeScreen({ route }: ScreenProps<'AskConcierge'>): Reac
     onDone: () => {
       toast({ title: 'The concierge has been asked', detail: 'You can follow it on Home.' })
       replaceWith('Conversation', { peerId: DESK })
+      if (replaces) void retireCancelled({ kind: 'concierge', id: replaces })
     }
   })
   return (
@@ -59,7 +62,7 @@ export function AskConciergeScreen({ route }: ScreenProps<'AskConcierge'>): Reac
         form={form}
         name="notes"
         label="Details (optional)"
-        placeholder="How many people, a budget, other times that suit"
+        placeholder="How many people, a budget…"
         multiline
       />
     </Screen>

@@ -6,7 +6,8 @@ declare global {
     Conversation: { peerId: string }
     NewMessage: undefined
     Blocked: undefined
-    AskConcierge: { title?: string } | undefined
+    /** `replaces` is a request that the desk cancelled. */
+    AskConcierge: { title?: string; replaces?: string } | undefined
   }
 }
 

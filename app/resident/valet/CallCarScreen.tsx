@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react'
 
+import { Awaiting } from '@/components/booking/Found'
 import { Button } from '@/components/common/Button'
 import { EmptyState } from '@/components/common/EmptyState'
-import { StaleNotice, Unloaded } from '@/components/common/ReadState'
+import { StaleNotice } from '@/components/common/ReadState'
 import { Row } from '@/components/common/Row'
 import { Screen } from '@/components/common/Screen'
 import { describe, openItem } from '@/components/diary/describe'
@@ -11,17 +12,13 @@ import { addVehicle, noVehicle } from '@/components/valet/useQuickCar'
 import { joinParts } from '@/domain/rules/wording'
 import { useViewpoint } from '@/hooks/clock'
 import { useValet } from '@/hooks/valet'
+import type { ScreenProps } from '@/lib/navigation'
 
-export function CallCarScreen(): ReactElement {
+export function CallCarScreen({ route }: ScreenProps<'CallCar'>): ReactElement {
   const read = useValet()
   const view = useViewpoint()
   const options = read.data
-  if (!options)
-    return (
-      <Screen>
-        <Unloaded read={read} />
-      </Screen>
-    )
+  if (!options) return <Awaiting read={read} />
   if (options.vehicles.length === 0)
     return (
       <Screen>
@@ -31,7 +28,7 @@ export function CallCarScreen(): ReactElement {
       </Screen>
     )
   return (
-    <CallCarForm options={options}>
+    <CallCarForm options={options} replaces={route.params?.replaces}>
       <StaleNotice read={read} />
       {options.requests.map((request) => {
         const { icon, when, detail, tag } = describe(request, view)

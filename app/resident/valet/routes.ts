@@ -2,7 +2,8 @@ import type { Routes } from '@/lib/navigation'
 
 declare global {
   interface ScreenParams {
-    CallCar: undefined
+    /** `replaces` is a request that the desk cancelled. */
+    CallCar: { replaces?: string } | undefined
   }
 }
 

@@ -44,5 +44,5 @@ export const conciergePresenter: Presenter<ConciergeRequest> = {
   },
   spotlight: (item, view) =>
     item.status === 'confirmed' ? timedSpotlight(item, view, details.confirmed) : null,
-  pickAnotherTime: ({ title }) => go('AskConcierge', { title })
+  pickAnotherTime: ({ id, title }) => go('AskConcierge', { title, replaces: id })
 }

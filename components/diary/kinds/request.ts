@@ -6,7 +6,7 @@ import { isUnstarted } from '@/domain/rules/requestStatus'
 import type { CancelScope } from '@/domain/rules/series'
 import { dateIn } from '@/domain/rules/time'
 import { formatShortDate, joinParts, sentenceCase } from '@/domain/rules/wording'
-import { cancelRequest, requestNow } from '@/hooks/diaryCommands'
+import { cancelRequest, currentPrice, requestNow } from '@/hooks/diaryCommands'
 import { choose } from '@/lib/dialog'
 import { go } from '@/lib/navigation'
 import type { Viewpoint } from '@/utils/when'
@@ -115,6 +115,7 @@ export const requestPresenter: Presenter<ServiceRequest> = {
   actions(item, view) {
     const { serviceId, notes, entryId } = item
     const again = bookAgainAction(item, view, {
+      price: () => currentPrice(serviceId),
       book: ({ start }) =>
         requestNow({ serviceId, slotStart: start, notes, entryId: entryId ?? undefined }),
       pickAnother: () => go('Service', { id: serviceId, like: item.id })

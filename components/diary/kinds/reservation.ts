@@ -33,7 +33,7 @@ export const reservationPresenter: Presenter<Reservation> = {
   actions(item, view) {
     const again = bookAgainAction(item, view, {
       book: (slot) => reserveNow(item.amenityId, slot),
-      pickAnother: () => go('Amenity', { id: item.amenityId })
+      pickAnother: () => go('Amenity', { id: item.amenityId, like: item.id })
     })
     if (item.status !== 'confirmed' || item.end <= view.now) return [again]
 
@@ -54,5 +54,9 @@ export const reservationPresenter: Presenter<Reservation> = {
   pickAnotherTime: (item, view) =>
     item.status === 'confirmed'
       ? move(item)
-      : go('Amenity', { id: item.amenityId, date: dateIn(item.start, view.timeZone) })
+      : go('Amenity', {
+          id: item.amenityId,
+          like: item.id,
+          date: dateIn(item.start, view.timeZone)
+        })
 }

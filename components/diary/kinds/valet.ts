@@ -65,5 +65,5 @@ export const valetPresenter: Presenter<ValetRequest> = {
       detail: joinParts(item.vehicleName, pickupPoint)
     }
   },
-  pickAnotherTime: () => go('CallCar')
+  pickAnotherTime: ({ id }) => go('CallCar', { replaces: id })
 }
