@@ -71,3 +71,15 @@ test('a tenant changes their settings and phone, then deletes the account', asyn
   await expect(button(page, 'Send code')).toBeVisible()
   expect((await server.as('tenant')).user.status).toBe('pending')
 })
+
+test('an owner who lives elsewhere is offered nothing that needs living here', async ({
+  phones
+}) => {
+  const page = await phones.open('landlord')
+  await expect(page.getByRole('tab', { name: /Community/ })).toBeVisible()
+  await expect(page.getByRole('tab', { name: /Book|Access/ })).toHaveCount(0)
+  await page.goto('/app/profile')
+  await expect(text(page, 'Lives elsewhere')).toBeVisible()
+  await expect(page.getByRole('switch')).toHaveCount(2)
+  await expect(page.getByRole('switch', { name: 'List me in the directory' })).toBeHidden()
+})

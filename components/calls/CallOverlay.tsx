@@ -8,6 +8,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Button } from '@/components/common/Button'
 import { IconTile } from '@/components/common/Icon'
 import { Text } from '@/components/common/Text'
+import type { IconName } from '@/constants/icons'
+import { useCramped } from '@/hooks/layout'
 import { useAccount } from '@/hooks/session'
 import { acceptCall, hangUp, listenForCalls, toggleMute } from '@/lib/calls/actions'
 import { callView } from '@/lib/calls/state'
@@ -25,22 +27,26 @@ const statuses = {
 }
 
 function Controls({ call: { phase, muted } }: { call: CallView }): ReactElement {
+  const cramped = useCramped()
+  const ifRoomy = (icon: IconName): IconName | undefined => (cramped ? undefined : icon)
   if (phase === 'over') return <Button label="Close" look="secondary" onPress={hangUp} />
   const isIncoming = phase === 'incoming'
   return (
     <View className="flex-row gap-2">
       <Button
         label={isIncoming ? 'Decline' : 'Hang up'}
-        icon="close"
+        icon={ifRoomy('close')}
         look="danger"
         className="flex-1"
         onPress={hangUp}
       />
-      {isIncoming && <Button label="Accept" icon="call" className="flex-1" onPress={acceptCall} />}
+      {isIncoming && (
+        <Button label="Accept" icon={ifRoomy('call')} className="flex-1" onPress={acceptCall} />
+      )}
       {phase === 'talking' && (
         <Button
           label={muted ? 'Unmute' : 'Mute'}
-          icon={muted ? 'mic-off' : 'mic-outline'}
+          icon={ifRoomy(muted ? 'mic-off' : 'mic-outline')}
           look={muted ? 'primary' : 'secondary'}
           className="flex-1"
           onPress={toggleMute}

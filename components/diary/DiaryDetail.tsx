@@ -2,7 +2,6 @@ import type { ReactElement } from 'react'
 
 import { View } from 'react-native'
 
-import { Button } from '@/components/common/Button'
 import { Facts } from '@/components/common/Facts'
 import { IconTile } from '@/components/common/Icon'
 import { Notice } from '@/components/common/Notice'
@@ -13,6 +12,7 @@ import { joinParts } from '@/domain/rules/wording'
 import { isAway } from '@/utils/when'
 import type { Viewpoint } from '@/utils/when'
 
+import { ActionButtons } from './ActionButtons'
 import { describe } from './describe'
 import { presenterOf } from './kinds'
 import { PrivatePhoto } from './PrivatePhoto'
@@ -38,17 +38,7 @@ export function DiaryDetail({ item, view }: { item: DiaryItem; view: Viewpoint }
       )}
       {photo && <PrivatePhoto path={photo} label={`Photo of ${item.title}`} />}
       <Facts facts={presenter.facts(item, view)} />
-      <View className="gap-2">
-        {actions.map(({ label, icon, run, danger, inline }) => (
-          <Button
-            key={label}
-            label={label}
-            icon={icon}
-            onPress={run}
-            look={danger ? 'danger' : inline === 'primary' ? 'primary' : 'secondary'}
-          />
-        ))}
-      </View>
+      <ActionButtons actions={actions} />
     </>
   )
 }

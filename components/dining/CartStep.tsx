@@ -51,7 +51,13 @@ export function CartStep({ menu, draft }: { menu: Menu; draft: Required<Cart> })
             modeLabels[mode],
             forTime ? momentLabel(forTime, view) : 'As soon as possible'
           )}
-          trailing={<Chip label="Change time" onPress={() => changeCart({ step: 'When' })} />}
+          trailing={
+            <Chip
+              label="Change"
+              spokenLabel="Change time"
+              onPress={() => changeCart({ step: 'When' })}
+            />
+          }
         />
         {lines.map((line) => (
           <Row

@@ -8,7 +8,7 @@ export const NotAllowed = (): ReactElement => (
     <EmptyState
       icon="lock-closed-outline"
       title="Keycards need permission"
-      detail="A resident of your household can allow you to issue them, on your entry in Household."
+      detail="A resident or tenant of your household can allow you to issue them."
     />
   </Screen>
 )

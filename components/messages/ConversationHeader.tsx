@@ -14,6 +14,8 @@ import { go } from '@/lib/navigation'
 
 /** The header's own title leaves room for only one button on each side. */
 const BUTTONS_WIDTH = 92
+// The header's height is fixed, and a browser does not heed maxFontSizeMultiplier.
+const sizes = { name: { fontSize: 16, lineHeight: 22 }, unit: { fontSize: 12, lineHeight: 16 } }
 
 export function ConversationTitle({
   peer: { name, unitNumber }
@@ -28,11 +30,12 @@ export function ConversationTitle({
         variant="strong"
         numberOfLines={1}
         maxFontSizeMultiplier={1.2}
-        className="max-w-full">
+        className="max-w-full"
+        style={sizes.name}>
         {name}
       </Text>
       {unitNumber && (
-        <Text variant="caption" maxFontSizeMultiplier={1.2}>
+        <Text variant="caption" style={sizes.unit} maxFontSizeMultiplier={1.2}>
           Unit {unitNumber}
         </Text>
       )}

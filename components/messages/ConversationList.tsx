@@ -18,10 +18,10 @@ const PREVIEW_LENGTH = 48
 
 function shorten(preview: string): string {
   const characters = [...preview.replace(/\s+/g, ' ')]
-  return (
-    characters.slice(0, PREVIEW_LENGTH).join('').trim() +
-    (characters.length > PREVIEW_LENGTH ? '…' : '')
-  )
+  if (characters.length <= PREVIEW_LENGTH) return characters.join('')
+  const head = characters.slice(0, PREVIEW_LENGTH).join('')
+  // Ends on a whole word, unless that would drop much of it.
+  return `${head.replace(/ \S{0,12}$/, '')}…`
 }
 
 function ConversationRow({

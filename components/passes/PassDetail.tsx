@@ -2,10 +2,10 @@ import type { ReactElement } from 'react'
 
 import { View } from 'react-native'
 
-import { Button } from '@/components/common/Button'
 import { Facts } from '@/components/common/Facts'
 import { Tag } from '@/components/common/Tag'
 import { Text } from '@/components/common/Text'
+import { ActionButtons } from '@/components/diary/ActionButtons'
 import { passPresenter } from '@/components/diary/kinds/pass'
 import { isLive } from '@/components/doors/wording'
 import type { Pass } from '@/domain/contracts/passes'
@@ -37,17 +37,7 @@ export function PassDetail({ pass }: { pass: Pass }): ReactElement {
         <EntryCode noun="pass" code={pass.code} url={url} phone={pass.guestPhone} />
       )}
       <Facts facts={passPresenter.facts(pass, view)} />
-      <View className="gap-2">
-        {passPresenter.actions(pass, view).map(({ label, icon, run, danger }) => (
-          <Button
-            key={label}
-            label={label}
-            icon={icon}
-            onPress={run}
-            look={danger ? 'danger' : 'secondary'}
-          />
-        ))}
-      </View>
+      <ActionButtons actions={passPresenter.actions(pass, view)} />
     </>
   )
 }

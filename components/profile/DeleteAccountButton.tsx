@@ -15,7 +15,7 @@ const warningFor = ({ householdId, role }: User): string =>
       'Your upcoming bookings and passes end. Charges and votes are kept without your name.',
     householdId &&
       headsHousehold(role) &&
-      'If you are its only resident or tenant, the household closes and its members lose access.'
+      'If you are the household’s only resident or tenant, it closes and its members lose access.'
   ]
     .filter(Boolean)
     .join('\n\n')

@@ -19,7 +19,7 @@ const words = {
   camera: {
     icon: 'camera-outline',
     title: 'Camera',
-    detail: 'Scans passes and photographs parcels at the desk.',
+    detail: 'Staff use it to scan passes and photograph parcels.',
     whenDenied: 'The camera is off, so codes are typed and parcels have no photo.'
   }
 } as const

@@ -9,6 +9,7 @@ import type { DepartureBoard } from '@/domain/contracts/transit'
 import { NEARBY_METRES } from '@/domain/rules/transit'
 import { formatTime, joinParts } from '@/domain/rules/wording'
 import { useViewpoint } from '@/hooks/clock'
+import { useCramped } from '@/hooks/layout'
 import { countdown, pastLabel } from '@/utils/when'
 
 const FIRST_SHOWN = 4
@@ -26,6 +27,7 @@ export function Departures({
   board: DepartureBoard
 }): ReactElement {
   const view = useViewpoint()
+  const cramped = useCramped()
   const [showsAll, setShowsAll] = useState(false)
   const ahead = items.filter(({ departure }) => departure >= view.now)
   return (
@@ -50,10 +52,11 @@ export function Departures({
             key={joinParts(departure, tripId, stopId)}
             title={`${route} to ${headsign}`}
             detail={joinParts(
+              cramped && formatTime(departure, view),
               stopName,
               departure === view.now ? 'now' : countdown(departure, view)
             )}
-            trailing={<Text variant="strong">{formatTime(departure, view)}</Text>}
+            trailing={!cramped && <Text variant="strong">{formatTime(departure, view)}</Text>}
           />
         ))}
       {ahead.length > FIRST_SHOWN && (

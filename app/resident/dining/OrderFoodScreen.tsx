@@ -3,8 +3,7 @@ import type { ReactElement } from 'react'
 
 import { View } from 'react-native'
 
-import { Unloaded } from '@/components/common/ReadState'
-import { Screen } from '@/components/common/Screen'
+import { Awaiting } from '@/components/booking/Found'
 import { CartStep } from '@/components/dining/CartStep'
 import { MenuView } from '@/components/dining/MenuView'
 import { ModeStep } from '@/components/dining/ModeStep'
@@ -20,12 +19,7 @@ function StepAtVenue({ venueId, draft }: { venueId: string; draft: Cart }): Reac
   const read = useMenu(venueId)
   const { step, mode, time } = draft
   const menu = read.data
-  if (!menu)
-    return (
-      <Screen>
-        <Unloaded read={read} />
-      </Screen>
-    )
+  if (!menu) return <Awaiting read={read} />
   if (step === 'Items' || !menu.active)
     return <MenuView venueId={venueId} onContinue={() => answer()} />
   if (step === 'How' || !mode) return <ModeStep venue={menu} chosen={mode} />

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react'
 
-import { Unloaded } from '@/components/common/ReadState'
-import { Screen } from '@/components/common/Screen'
+import { Awaiting } from '@/components/booking/Found'
 import { EntryForm } from '@/components/household/EntryForm'
 import { kindNamed } from '@/components/household/kinds'
 import { useEntry } from '@/hooks/household'
@@ -10,11 +9,7 @@ import type { ScreenProps } from '@/lib/navigation'
 function ExistingEntry({ id }: { id: string }): ReactElement {
   const read = useEntry(id)
   if (read.data) return <EntryForm kind={read.data.kind} entry={read.data} />
-  return (
-    <Screen>
-      <Unloaded read={read} />
-    </Screen>
-  )
+  return <Awaiting read={read} />
 }
 
 export function HouseholdEntryScreen({ route }: ScreenProps<'HouseholdEntry'>): ReactElement {

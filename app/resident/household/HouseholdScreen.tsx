@@ -28,7 +28,8 @@ function useMayIssueKeycards(): boolean {
 export function HouseholdScreen({ route }: ScreenProps<'Household'>): ReactElement {
   const kind = kindNamed(route.params?.tab)
   const { tab, noun, icon, whenEmpty } = kindWords[kind]
-  const mayManage = mayManageEntries(useAccount().user.role, kind)
+  const { role, livesHere } = useAccount().user
+  const mayManage = mayManageEntries(role, kind)
   const offersKeycards = useMayIssueKeycards() && kind === 'staff'
   return (
     <ListScreen
@@ -42,7 +43,13 @@ export function HouseholdScreen({ route }: ScreenProps<'Household'>): ReactEleme
           onChange={(chosen) => go('Household', { tab: chosen })}
         />
       }
-      empty={{ icon, title: `No ${tab.toLowerCase()} listed`, detail: whenEmpty }}
+      empty={{
+        icon,
+        title: `No ${tab.toLowerCase()} listed`,
+        detail: livesHere
+          ? whenEmpty
+          : 'You live elsewhere, so no bookings or keycards come with this list.'
+      }}
       footer={
         mayManage ? (
           <Button label={`Add ${noun}`} icon="add" onPress={() => go('HouseholdEntry', { kind })} />

@@ -21,7 +21,6 @@ export function MessagesScreen(): ReactElement {
             label="Call the front desk"
             onPress={() => placeCall(DESK, DESK_NAME)}
           />
-          <IconButton icon="ban-outline" label="Blocked people" onPress={() => go('Blocked')} />
           {livesHere && (
             <IconButton
               icon="create-outline"

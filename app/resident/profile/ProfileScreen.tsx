@@ -19,13 +19,19 @@ import { go } from '@/lib/navigation'
 export function ProfileScreen(): ReactElement {
   const { user, building } = useAccount()
   const { name, role, unitNumber, householdId, livesHere, permissions } = user
+  const livesElsewhere = householdId !== null && !livesHere
   const standing = permissions.includes('manage') ? 'Manager' : sentenceCase(role)
   return (
     <Screen>
       <View>
         <Text variant="title">{name}</Text>
         <Text tone="muted">
-          {joinParts(standing, unitNumber && `Unit ${unitNumber}`, building.name)}
+          {joinParts(
+            standing,
+            unitNumber && `Unit ${unitNumber}`,
+            building.name,
+            livesElsewhere && 'Lives elsewhere'
+          )}
         </Text>
         {householdId && (
           <Row
@@ -49,11 +55,18 @@ export function ProfileScreen(): ReactElement {
       </Section>
       {livesHere && <DietSection />}
       <NotificationSection user={user} />
-      <Section title="Privacy and permissions">
-        {householdId && <DirectorySwitch />}
-        {livesHere && <PermissionSwitch name="location" />}
-        {(livesHere || role === 'staff') && <PermissionSwitch name="camera" />}
-      </Section>
+      {!livesElsewhere && (
+        <Section title="Privacy and permissions">
+          {livesHere && (
+            <>
+              <DirectorySwitch />
+              <Row icon="ban-outline" title="Blocked people" onPress={() => go('Blocked')} />
+              <PermissionSwitch name="location" />
+            </>
+          )}
+          <PermissionSwitch name="camera" />
+        </Section>
+      )}
       <Button look="secondary" label="Sign out" onPress={signOut} />
       <DeleteAccountButton />
     </Screen>
