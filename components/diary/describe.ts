@@ -1,7 +1,7 @@
 import type { IconName } from '@/constants/icons'
 import type { DiaryItem } from '@/domain/contracts/home'
 import { byStart, phaseOf, sectionOf } from '@/domain/rules/diary'
-import { dateIn, daysBetween } from '@/domain/rules/time'
+import { dateIn, daysBetween, MINUTES_PER_DAY, minutesBetween } from '@/domain/rules/time'
 import {
   dayOfMonth,
   formatShortDate,
@@ -63,10 +63,11 @@ function marginOf(item: DiaryItem, view: Viewpoint): Description['margin'] {
     ]
   }
   if (item.timing === 'allDay' || !item.end) return [time]
-  const runsPastNextDay = daysBetween(date, dateIn(item.end, view.timeZone)) > 1
+  // An end early next morning reads as such; a later one would pass for the same day's.
+  const lastsADay = minutesBetween(item.start, item.end) >= MINUTES_PER_DAY
   return [
     time,
-    runsPastNextDay
+    lastsADay
       ? `to ${formatShortDate(dateIn(item.end, view.timeZone)).slice(4)}`
       : formatTime(item.end, view)
   ]

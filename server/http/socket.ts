@@ -7,6 +7,7 @@ import type { ServerEvent } from '@/domain/contracts/events'
 import { newContext } from '@/server/core/context'
 import type { Runtime } from '@/server/core/context'
 import { EVENT_CHANNEL } from '@/server/core/events'
+import type { Envelope } from '@/server/core/events'
 import { Refusal } from '@/server/core/refusal'
 import { actorByToken } from '@/server/features/auth/actors'
 
@@ -63,7 +64,7 @@ function attend(runtime: Runtime, connection: Connection): void {
 export async function addSocket(app: FastifyInstance, runtime: Runtime): Promise<void> {
   const hub = createHub(runtime)
   await runtime.database.listen(EVENT_CHANNEL, {
-    onMessage: (payload) => hub.deliver(JSON.parse(payload)),
+    onMessage: (payload) => (JSON.parse(payload) as Envelope[]).forEach(hub.deliver),
     onGap: hub.dropAll
   })
   await app.register(websocket, { options: { maxPayload: MAX_MESSAGE_BYTES } })

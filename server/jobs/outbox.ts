@@ -1,4 +1,7 @@
+import { sql } from 'drizzle-orm'
+
 import { jobs } from '@/db/schema/plumbing'
+import { prepared } from '@/db/sql'
 import type { Context } from '@/server/core/context'
 
 /** Runs at least once, outside a transaction, and again after it throws. */
@@ -9,12 +12,16 @@ export type Job<Payload> = {
   run: (ctx: Context, payload: Payload) => Promise<void>
 }
 
-/** The job exists only if the transaction commits. */
+const value = sql.placeholder
+const insertJobs = prepared(sql`insert into ${jobs} (name, payload, run_at)
+  select ${value('name')}, jsonb_array_elements(${value('payloads')}::text::jsonb), ${value('runAt')}`)
+
+/** One job for each payload. They exist only if the transaction commits. */
 export async function enqueue<Payload>(
   ctx: Context,
   job: Job<Payload>,
-  payload: Payload,
+  payloads: Payload[],
   runAt = ctx.now
 ): Promise<void> {
-  await ctx.db.insert(jobs).values({ name: job.name, payload, runAt })
+  await insertJobs(ctx.db, { name: job.name, payloads: JSON.stringify(payloads), runAt })
 }

@@ -83,7 +83,7 @@ export async function sendCode(ctx: Context, contact: Contact, address: string):
     .send(contact, code)
     .catch((error) => {
       ctx.runtime.log.warn({ err: error }, 'A code did not go out')
-      return enqueue(ctx, resendCode, contact)
+      return enqueue(ctx, resendCode, [contact])
     })
     .catch((error) => ctx.runtime.log.error({ err: error }, 'A code could not be queued'))
 }

@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm'
+import { and, eq, ne, sql } from 'drizzle-orm'
 
 import { orders, venues } from '@/db/schema/dining'
 import { diningContract } from '@/domain/contracts/dining'
@@ -69,5 +69,8 @@ export const diningFeature: Feature = {
   sweep: (ctx) => transaction(ctx, cancelUnpaidOrders),
   userLeft: (ctx, user) => cancelUnstartedOrders(ctx, eq(orders.userId, user.id), null),
   userErased: async (ctx, user) =>
-    void (await ctx.db.update(orders).set({ notes: '' }).where(eq(orders.userId, user.id)))
+    void (await ctx.db
+      .update(orders)
+      .set({ notes: '' })
+      .where(and(eq(orders.userId, user.id), ne(orders.notes, ''))))
 }

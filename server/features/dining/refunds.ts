@@ -23,7 +23,7 @@ export async function refundCard(
 ): Promise<void> {
   const payload = { orderId: order.id }
   const inDoubt = order.unansweredCharges > 0
-  if (order.payment === 'paid' || inDoubt) await enqueue(ctx, refundJob, payload)
+  if (order.payment === 'paid' || inDoubt) await enqueue(ctx, refundJob, [payload])
   // A charge with no answer can still go through after the first refund has found nothing.
-  if (inDoubt) await enqueue(ctx, refundJob, payload, addMinutes(ctx.now, LATE_CHARGE_MINUTES))
+  if (inDoubt) await enqueue(ctx, refundJob, [payload], addMinutes(ctx.now, LATE_CHARGE_MINUTES))
 }

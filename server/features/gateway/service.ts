@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
-import { and, eq, gt, inArray } from 'drizzle-orm'
+import { and, eq, gt, inArray, sql } from 'drizzle-orm'
 
 import { sessions } from '@/db/schema/auth'
 import { devices, notifications } from '@/db/schema/notifications'
@@ -24,7 +24,12 @@ const devicesOf = (ctx: Context, userIds: string[]): Promise<(Device & { userId:
     })
     .from(devices)
     .innerJoin(sessions, eq(sessions.id, devices.sessionId))
-    .where(and(inArray(sessions.userId, userIds), gt(sessions.expiresAt, ctx.now)))
+    .where(
+      and(
+        sql`${sessions.userId} = any(${sql.param(userIds)}::uuid[])`,
+        gt(sessions.expiresAt, ctx.now)
+      )
+    )
 
 const isWithdrawn = async (ctx: Context, { userId, link }: Push): Promise<boolean> =>
   (await ctx.db.$count(
@@ -63,7 +68,11 @@ export const pushingNotifier = (gateway: Gateway): PushingNotifier => ({
   register: localNotifier.register,
   async send(ctx, userIds, title, body, data) {
     await localNotifier.send(ctx, userIds, title, body, data)
-    for (const userId of new Set((await devicesOf(ctx, userIds)).map((device) => device.userId)))
-      await enqueue(ctx, deliverPush, { id: randomUUID(), userId, title, body, ...data })
+    const reachable = new Set((await devicesOf(ctx, userIds)).map((device) => device.userId))
+    await enqueue(
+      ctx,
+      deliverPush,
+      [...reachable].map((userId) => ({ id: randomUUID(), userId, title, body, ...data }))
+    )
   }
 })

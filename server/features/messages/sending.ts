@@ -98,7 +98,7 @@ export async function appendMessage(
   )
   for (const each of [thread, opposite(thread)])
     publish(ctx, audienceOf(each), { type: 'message.new', id, conversationId })
-  await enqueue(ctx, messageNotice, { id }, addMinutes(ctx.now, NOTICE_DELAY_MINUTES))
+  await enqueue(ctx, messageNotice, [{ id }], addMinutes(ctx.now, NOTICE_DELAY_MINUTES))
   return only(await selectMessages(ctx, thread, eq(messages.id, id)))
 }
 

@@ -1,4 +1,4 @@
-import { eq, inArray, lte } from 'drizzle-orm'
+import { and, eq, inArray, lte, ne } from 'drizzle-orm'
 
 import { serviceRequests } from '@/db/schema/requests'
 import { requestContract } from '@/domain/contracts/requests'
@@ -67,5 +67,5 @@ export const requestsFeature: Feature = {
     void (await ctx.db
       .update(serviceRequests)
       .set({ notes: '' })
-      .where(eq(serviceRequests.userId, user.id)))
+      .where(and(eq(serviceRequests.userId, user.id), ne(serviceRequests.notes, ''))))
 }

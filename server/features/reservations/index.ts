@@ -1,4 +1,4 @@
-import { and, eq, isNull } from 'drizzle-orm'
+import { and, eq, isNull, ne } from 'drizzle-orm'
 
 import { reservations } from '@/db/schema/reservations'
 import { reservationContract } from '@/domain/contracts/reservations'
@@ -48,5 +48,5 @@ export const reservationsFeature: Feature = {
     void (await ctx.db
       .update(reservations)
       .set({ notes: '' })
-      .where(eq(reservations.userId, user.id)))
+      .where(and(eq(reservations.userId, user.id), ne(reservations.notes, ''))))
 }
