@@ -16,7 +16,7 @@ import { only } from '@/db/sql'
 import type { Runtime } from './core/context'
 import { Refusal } from './core/refusal'
 import { features } from './features'
-import { answerError, loggableError } from './http/errors'
+import { answerError, answerUnreadable, loggableError } from './http/errors'
 import { addRoutes } from './http/routes'
 import { addSecurityHeaders } from './http/securityHeaders'
 import { addSocket } from './http/socket'
@@ -47,7 +47,8 @@ export async function buildApp(
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
     trustProxy: options.trustProxy ?? false,
-    frameworkErrors: answerError
+    frameworkErrors: answerError,
+    clientErrorHandler: answerUnreadable
   })
   const { secret, ...settings } = only(await database.db.select().from(building))
   const runtime: Runtime = {

@@ -1,5 +1,8 @@
+import net from 'node:net'
+import { text } from 'node:stream/consumers'
+
 import fc from 'fast-check'
-import { beforeAll, describe, expect, test } from 'vitest'
+import { beforeAll, describe, expect, test, vi } from 'vitest'
 
 import { errorStatuses } from '@/domain/contracts/errors'
 
@@ -120,11 +123,16 @@ test.each([
   })
 })
 
-test('oversized headers give 431', async () => {
-  const { status } = await scene.resident.send('GET', '/home', undefined, {
-    'x-filler': 'x'.repeat(20_000)
-  })
-  expect(status).toBe(431)
+test('oversized headers are refused in the usual shape', async () => {
+  expect(
+    await scene.resident.send('GET', '/home', undefined, { 'x-filler': 'x'.repeat(20_000) })
+  ).toMatchObject({ status: 431, body: { code: 'headers_too_large', message: expect.any(String) } })
+})
+
+test('bytes that are not HTTP are refused in the usual shape', async () => {
+  const connection = net.connect(Number(new URL(server.origin).port), '127.0.0.1')
+  connection.write('Hello\r\n\r\n')
+  expect(await text(connection)).toMatch(/^HTTP\/1.1 400 .*\r\n\r\n{"code":"invalid_input",/s)
 })
 
 describe('the socket', () => {
@@ -159,10 +167,14 @@ describe('the socket', () => {
     ['an oversized message', ['x'.repeat(70_000)], 1009],
     ['text that is not UTF-8', [Buffer.from([0xff])], 1007],
     ['a flood', Array(301).fill('{}'), 1008]
-  ])('closes on %s', async (_, messages, code) => {
+  ])('closes on %s, which is no error of ours', async (_, messages, code) => {
+    const logError = vi.spyOn(server.runtime.log, 'error')
+    const logDebug = vi.spyOn(server.runtime.log, 'debug')
     const socket = await scene.resident.socket()
     for (const message of messages) socket.raw.send(message, { binary: false })
     expect(await socket.closed).toBe(code)
+    expect(logError).not.toHaveBeenCalled()
+    expect(logDebug).toHaveBeenCalledTimes(code === 1008 ? 0 : 1)
   })
 
   test.each(['', '%00', '%ED%A0%80', 'a&token=b', 'x'.repeat(5000)])(

@@ -1,9 +1,13 @@
+import { STATUS_CODES } from 'node:http'
+import type { Socket } from 'node:net'
+
 import { DrizzleQueryError } from 'drizzle-orm'
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
+import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify'
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod'
 
 import { sqlState } from '@/db/database'
 import { errorStatuses } from '@/domain/contracts/errors'
+import type { ErrorBody } from '@/domain/contracts/errors'
 import { Refusal } from '@/server/core/refusal'
 
 const DEADLOCK = '40P01'
@@ -61,4 +65,29 @@ export function answerError(
   const { code, message, field } =
     refusal ?? new Refusal('internal', 'Something went wrong on our side. Try again.')
   void reply.code(errorStatuses[code]).send({ code, message, field })
+}
+
+const unreadable: Record<string, ErrorBody> = {
+  HPE_HEADER_OVERFLOW: { code: 'headers_too_large', message: 'The headers are too large.' },
+  ERR_HTTP_REQUEST_TIMEOUT: { code: 'too_slow', message: 'The request took too long to arrive.' }
+}
+const notHttp: ErrorBody = { code: 'invalid_input', message: 'That is not an HTTP request.' }
+
+/** What Node's HTTP parser refuses never becomes a request, so it is answered on the socket. */
+export function answerUnreadable(error: ConnectionError, socket: Socket): void {
+  const refusal = unreadable[error.code] ?? notHttp
+  const status = errorStatuses[refusal.code]
+  const body = JSON.stringify(refusal)
+  if (socket.writable)
+    socket.write(
+      [
+        `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+        'Connection: close',
+        'Content-Type: application/json',
+        `Content-Length: ${Buffer.byteLength(body)}`,
+        '',
+        body
+      ].join('\r\n')
+    )
+  socket.destroy()
 }

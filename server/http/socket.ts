@@ -60,13 +60,23 @@ function attend(runtime: Runtime, connection: Connection): void {
   })
 }
 
+/** A broken or oversized frame is the client's doing, and must not let it fill the error log. */
+function drop({ log }: Runtime, error: NodeJS.ErrnoException, socket: WebSocket): void {
+  if (error.code?.startsWith('WS_ERR_')) log.debug({ cause: error.code }, 'Socket refused')
+  else log.error({ err: error }, 'Socket failed')
+  socket.terminate()
+}
+
 export async function addSocket(app: FastifyInstance, runtime: Runtime): Promise<void> {
   const hub = createHub(runtime)
   await runtime.database.listen(EVENT_CHANNEL, {
     onMessage: (payload) => hub.deliver(JSON.parse(payload)),
     onGap: hub.dropAll
   })
-  await app.register(websocket, { options: { maxPayload: MAX_MESSAGE_BYTES } })
+  await app.register(websocket, {
+    options: { maxPayload: MAX_MESSAGE_BYTES },
+    errorHandler: (error, socket) => drop(runtime, error, socket)
+  })
 
   app.get<{ Querystring: { token?: unknown } }>(
     '/ws',
