@@ -122,10 +122,13 @@ test(
   SLOW
 )
 
-test(
+// It uses only the embedded database, so the run on PostgreSQL would repeat it.
+test.skipIf(postgresUrl)(
   'the demo and a real building share a folder, and are never taken for each other',
   async () => {
-    const { run, listen } = commandLine()
+    const { folder, run, listen } = commandLine()
+    const seeded = await scratchStorage(process.env.TEST_TEMPLATE)
+    fs.renameSync(seeded.dataDir, path.join(folder, '.data'))
     const { settings } = await startMailServer()
     const demo = await listen('demo')
     expect(await run(['serve'], settings)).toEqual(refused('Run "concierge init" first'))

@@ -1,15 +1,15 @@
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import fs from 'node:fs'
-import { createRequire } from 'node:module'
 import os from 'node:os'
 import path from 'node:path'
-import { pathToFileURL } from 'node:url'
 
+import { buildSync } from 'esbuild'
 import { onTestFinished } from 'vitest'
 
-const serverFolder = path.resolve(import.meta.dirname, '..')
-const tsx = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href
+const root = path.resolve(import.meta.dirname, '../..')
+// These processes end before optimising the database's WebAssembly would pay.
+const BASELINE_WASM = ['--no-wasm-tier-up', '--no-wasm-dynamic-tiering']
 
 export function scratchFolder() {
   const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'concierge-folder-'))
@@ -17,19 +17,35 @@ export function scratchFolder() {
   return folder
 }
 
+/** One file, as it ships, starts in a third of the time that the source takes. */
+function bundle() {
+  const folder = scratchFolder()
+  const outfile = path.join(folder, 'concierge.mjs')
+  buildSync({
+    absWorkingDir: root,
+    entryPoints: ['server/main.ts'],
+    outfile,
+    bundle: true,
+    packages: 'external',
+    alias: { '@': '.' },
+    platform: 'node',
+    format: 'esm'
+  })
+  for (const beside of ['node_modules', 'db/migrations'])
+    fs.symlinkSync(path.join(root, beside), path.join(folder, path.basename(beside)), 'junction')
+  return outfile
+}
+
 /** The `concierge` command in an empty folder, with none of this process's settings. */
 export function commandLine() {
   const folder = scratchFolder()
+  const program = bundle()
 
   function start(args: string[], settings = {}) {
-    const child = spawn(
-      process.execPath,
-      ['--import', tsx, path.join(serverFolder, 'main.ts'), ...args],
-      {
-        cwd: folder,
-        env: { TSX_TSCONFIG_PATH: path.join(serverFolder, 'tsconfig.json'), PORT: '0', ...settings }
-      }
-    )
+    const child = spawn(process.execPath, [...BASELINE_WASM, program, ...args], {
+      cwd: folder,
+      env: { PORT: '0', ...settings }
+    })
     const printed = { output: '' }
     for (const stream of [child.stdout, child.stderr])
       stream.on('data', (chunk) => (printed.output += chunk))
