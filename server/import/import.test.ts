@@ -56,8 +56,17 @@ describe('reading', () => {
     expect(problems).toEqual([{ row: 7, cause: expect.stringContaining('has become a date') }])
   })
 
+  test('a unit keeps its spelling, apart from full-width letters', () => {
+    const { listings } = read('Unit,Floor\n3-1,3\n1-2-2001,20\n1½,1\n４Ｂ,４')
+    expect(listings.map(({ unit }) => unit)).toEqual(['3-1', '1-2-2001', '1½', '4B'])
+  })
+
   test.each([
     [',4,Al,al@example.com', 'The unit is empty'],
+    ...['1-Mar', 'Mar-01', '1 Mar 2027', '3/1/2027', '01.03.2027', '2027-03-01'].map((unit) => [
+      `${unit},3`,
+      'has become a date'
+    ]),
     ['1A,B1', 'The floor "B1"'],
     ['1A,1,,al@example.com', 'The name is empty'],
     ['1A,1,Al,al@example', 'not one valid email'],
@@ -79,6 +88,7 @@ describe('reading', () => {
     ['a.csv', 'Unit,Phone,Mobile\n1A', '"Phone" and "Mobile"'],
     ['a.csv', `${HEADER}1A,1,"Al\n1B,1`, 'Row 2 cannot be read'],
     ['a.xlsx', 'PK\x03\x04 and then cut short', 'cannot be opened'],
+    ['a.xlsx', `${HEADER}0402,4`, 'not a plain .xlsx file'],
     ['a.xls', '', 'Save the list as .xlsx']
   ])('an unusable %s says why', (name, content, cause) => {
     expect(() => read(content, name)).toThrow(cause)

@@ -7,6 +7,17 @@ import type { SheetRow } from './sheet'
 import { DATE_CELL } from './workbook'
 
 const FLOORS = { min: -20, max: 200 }
+const MONTH = '(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)'
+/** What a unit typed "3-1" or "3/1" has become by the time that it is saved as CSV. */
+const writtenDate = new RegExp(
+  [
+    `^\\d{1,2}[- ]${MONTH}([- ]\\d+)?$`,
+    `^${MONTH}-\\d+$`,
+    '^\\d{1,2}[/.]\\d{1,2}[/.]20\\d\\d$',
+    '^20\\d\\d[-/]\\d\\d[-/]\\d\\d$'
+  ].join('|'),
+  'i'
+)
 
 export type Problem = { row: number; cause: string }
 export type Person = {
@@ -71,7 +82,7 @@ function contactOf(cell: string, channel: Contact['channel'], phoneCountry: stri
 function typed(field: 'name' | 'unitNumber', cell: string): string {
   const label = field === 'name' ? 'name' : 'unit'
   if (!cell) throw new Error(`The ${label} is empty.`)
-  if (cell === DATE_CELL)
+  if (cell === DATE_CELL || writtenDate.test(cell))
     throw new Error(`The ${label} has become a date. Format the column as text, and type it again.`)
   if (/^#[A-Z/0]+[!?]$|^#N\/A$/.test(cell))
     throw new Error(`The ${label} is the formula error ${cell}.`)

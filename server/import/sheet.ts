@@ -53,6 +53,8 @@ function readSheets(fileName: string, bytes: Buffer): Sheet[] {
 const tidy = (cell = ''): string =>
   cell
     .normalize()
+    // Full-width letters only: NFKC on everything would turn unit 1½ into 11⁄2.
+    .replace(/[\uff01-\uff5e]/g, (wide) => wide.normalize('NFKC'))
     .replace(/[\u200b\u200e\u200f\u202a-\u202e\ufeff]/g, '')
     .replace(/\s+/g, ' ')
     .trim()

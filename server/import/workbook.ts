@@ -15,6 +15,9 @@ function textOf({ t: type, v: value = '', w: shown = '', z: format }: CellObject
 
 /** The visible sheets of an .xlsx file, with every cell as text. */
 export function readWorkbook(bytes: Uint8Array): Sheet[] {
+  // The library would take a renamed CSV file too, and read its 0402 as 402.
+  if (String.fromCharCode(...bytes.subarray(0, 2)) !== 'PK')
+    throw new Error('it is not a plain .xlsx file')
   const { SheetNames, Sheets, Workbook } = read(bytes, {
     dense: true,
     cellDates: true,
