@@ -2,6 +2,7 @@ import {
   addCalendarMonths,
   addDays,
   addMinutes,
+  dateIn,
   MINUTES_PER_DAY,
   minutesBetween,
   toInstant,
@@ -117,6 +118,10 @@ export function usualDoors(
 /** A keycard works through its last day, so this is the day before its anniversary. */
 export const lastKeycardDay = (today: PlainDate): PlainDate =>
   addDays(addCalendarMonths(today, 12), -1)
+
+/** A keycard ends at midnight, which belongs to the day after its last. */
+export const lastDayOf = ({ to }: Validity, zone: string): PlainDate =>
+  dateIn(addMinutes(to, -1), zone)
 
 export function expiryProblem(expiresOn: PlainDate, today: PlainDate): string | null {
   if (expiresOn < today) return 'That day has already passed.'

@@ -5,9 +5,9 @@ import { accessGrants } from '@/db/schema/access'
 import { householdEntries } from '@/db/schema/people'
 import type { PageQuery } from '@/domain/contracts/fields'
 import type { Keycard, KeycardInput } from '@/domain/contracts/keycards'
-import { expiryProblem, visitorPath } from '@/domain/rules/grants'
+import { expiryProblem, lastDayOf, visitorPath } from '@/domain/rules/grants'
 import type { Schedule } from '@/domain/rules/grants'
-import { addMinutes, dateIn, dayRange } from '@/domain/rules/time'
+import { dateIn, dayRange } from '@/domain/rules/time'
 import type { HouseholdContext } from '@/server/core/context'
 import { paging } from '@/server/core/paging'
 import type { Page } from '@/server/core/paging'
@@ -58,7 +58,7 @@ export async function listKeycards(
   const cards = rows.map((row) => ({
     ...row,
     ...(row.schedule as Schedule),
-    expiresOn: dateIn(addMinutes(row.to, -1), ctx.building.timeZone),
+    expiresOn: lastDayOf(row, ctx.building.timeZone),
     url: origin + visitorPath(row.code)
   }))
   return pages.page(cards, (card) => card.from)

@@ -41,6 +41,13 @@ test('Friday nights run into Saturday morning, through the last day', async () =
   expect(verdicts).toEqual(['admitted', 'outside_hours', 'outside_hours', 'admitted', 'expired'])
 })
 
+test('its holder’s page names the last day, not the midnight after it', async () => {
+  const { code } = await me.post('/keycards', nights)
+  expect(await server.anonymous.get(`/visit/${code}`)).toContain('Last day: Fri 22 Jan 2027')
+  server.clock.set(ny('01-23 00:00'))
+  expect(await server.anonymous.get(`/visit/${code}`)).toContain('This keycard has expired.')
+})
+
 test('a card number works like the code, and is free again once revoked', async () => {
   const numbered = { ...nights, cardNumber: '04:a1:b2:c3' }
   const first = await me.post('/keycards', numbered)
