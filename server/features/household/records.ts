@@ -16,13 +16,20 @@ import { found, Refusal } from '@/server/core/refusal'
 export const householdChanged = (ctx: Context, householdId: string): void =>
   publish(ctx, { household: householdId }, { type: 'diary.changed' })
 
-/** Makes changes to who and what is in a household take turns, with each other and with a move-out. */
-export async function lockHousehold(ctx: Context, id: string): Promise<void> {
+/**
+ * Makes changes to who and what is in a household take turns, with each other and with a move-out.
+ * "update" also holds back every new row that would belong to it, such as a parcel.
+ */
+export async function lockHousehold(
+  ctx: Context,
+  id: string,
+  strength: 'no key update' | 'update' = 'no key update'
+): Promise<void> {
   const [household] = await ctx.db
     .select({ id: households.id })
     .from(households)
     .where(and(eq(households.id, id), isNull(households.endedAt)))
-    .for('no key update')
+    .for(strength)
   found(household, 'household')
 }
 

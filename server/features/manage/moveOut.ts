@@ -1,4 +1,4 @@
-import { and, eq, isNull, sql } from 'drizzle-orm'
+import { eq, sql } from 'drizzle-orm'
 
 import { units } from '@/db/schema/building'
 import { households } from '@/db/schema/people'
@@ -13,24 +13,15 @@ import type { Context } from '@/server/core/context'
 import { publish } from '@/server/core/events'
 import { enforce, found } from '@/server/core/refusal'
 import { listedItems } from '@/server/features/home/sources'
-import { endHousehold, removeFromHousehold } from '@/server/features/household/service'
+import {
+  endHousehold,
+  lockHousehold,
+  removeFromHousehold
+} from '@/server/features/household/service'
 
 import { peopleOf } from './units'
 
 const diaryOf = prepared<{ listed: DiaryItemBase[] }>(sql`select ${listedItems} as listed`)
-
-async function lockHousehold(
-  ctx: Context,
-  id: string
-): Promise<{ unitNumber: string; people: User[] }> {
-  const [household] = await ctx.db
-    .select({ unitNumber: units.number })
-    .from(households)
-    .innerJoin(units, eq(units.id, households.unitId))
-    .where(and(eq(households.id, id), isNull(households.endedAt)))
-    .for('update', { of: households })
-  return { ...found(household, 'household'), people: await peopleOf(ctx, id) }
-}
 
 /** What is still ahead in these people's diaries, by id. */
 async function itemsAhead(
@@ -61,7 +52,7 @@ function announce(ctx: Context): void {
 }
 
 export async function moveOut(ctx: Context, id: string): Promise<void> {
-  await lockHousehold(ctx, id)
+  await lockHousehold(ctx, id, 'update')
   await endHousehold(ctx, id)
   announce(ctx)
 }
@@ -74,14 +65,23 @@ class Rehearsal extends Error {
 }
 
 async function rehearse(ctx: Context, id: string): Promise<never> {
-  const household = await lockHousehold(ctx, id)
-  const before = [...(await itemsAhead(ctx, id, household.people)).values()].sort((a, b) =>
+  await lockHousehold(ctx, id, 'update')
+  const { unitNumber } = only(
+    await ctx.db
+      .select({ unitNumber: units.number })
+      .from(households)
+      .innerJoin(units, eq(units.id, households.unitId))
+      .where(eq(households.id, id))
+  )
+  const people = await peopleOf(ctx, id)
+  const before = [...(await itemsAhead(ctx, id, people)).values()].sort((a, b) =>
     a.start.localeCompare(b.start)
   )
   await moveOut(ctx, id)
-  const after = await itemsAhead(ctx, id, household.people)
+  const after = await itemsAhead(ctx, id, people)
   throw new Rehearsal({
-    ...household,
+    unitNumber,
+    people,
     cancelled: before.filter((item) => !after.has(item.id)),
     remaining: before.filter((item) => after.has(item.id))
   })
@@ -99,7 +99,8 @@ export async function removePerson(
   householdId: string,
   userId: string
 ): Promise<void> {
-  const { people } = await lockHousehold(ctx, householdId)
+  await lockHousehold(ctx, householdId, 'update')
+  const people = await peopleOf(ctx, householdId)
   found(
     people.find(({ id }) => id === userId),
     'person'
