@@ -104,8 +104,9 @@ test('check 11: offline the door buttons are disabled, and a tap made offline is
   ])
 })
 
-test('a name gives a pass, the guest lets themselves in at a paired gate, and the host revokes it', async ({
-  phones
+test('a name gives a pass, the guest lets themselves in at a paired gate, the host revokes it, and unpairing ends the gate', async ({
+  phones,
+  server
 }) => {
   const gate = await phones.open('desk', '/manage/gates')
   await button(gate, 'Pair this device').click()
@@ -134,6 +135,12 @@ test('a name gives a pass, the guest lets themselves in at a paired gate, and th
   await expect(text(host, 'Pass revoked')).toBeVisible()
   await typeCode(gate, code)
   await expect(text(gate, 'Refused: revoked')).toBeVisible()
+
+  const manager = await server.as('desk')
+  await manager.delete(`/gate/devices/${(await manager.find('/gate/devices', 'Gate tablet')).id}`)
+  await phones.travelTo(ny('01-06 08:01'))
+  await expect(gate.getByLabel('Email or phone')).toBeVisible()
+  await expect(gate.getByLabel('Code or card number')).toBeHidden()
 })
 
 test('a manager adds an elevator, and a resident issues a keycard that includes it', async ({

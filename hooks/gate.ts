@@ -1,3 +1,5 @@
+import { useEffect } from 'react'
+
 import type { AccessPoint } from '@/domain/contracts/doors'
 import type { GateDevice, PairingInput, ScanInput, Verdict } from '@/domain/contracts/gate'
 import { http } from '@/lib/api/http'
@@ -8,9 +10,20 @@ import { currentTokens, forgetSession, saveSession } from '@/lib/session'
 import { useList, useRead } from './queries'
 import type { PagedRead, Read } from './queries'
 
+const PAIRING_CHECK_MS = 15_000
+
 export const scanCode = (body: ScanInput): Promise<Verdict> => request('POST /gate/scan', { body })
 
-export const usePairedDoor = (): Read<AccessPoint> => useRead('GET /gate/door', {})
+/** A gate has no socket, so it keeps asking. Once it is unpaired, the refusal signs it out. */
+export function usePairedDoor(): Read<AccessPoint> {
+  const door = useRead('GET /gate/door', {})
+  const { refetch } = door
+  useEffect(() => {
+    const timer = setInterval(refetch, PAIRING_CHECK_MS)
+    return () => clearInterval(timer)
+  }, [refetch])
+  return door
+}
 
 export const useGateDevices = (): PagedRead<GateDevice> => useList('GET /gate/devices', {})
 
