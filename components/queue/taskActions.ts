@@ -47,8 +47,8 @@ async function chooseAssignee(task: Task): Promise<void> {
     detail: id === me ? 'You' : undefined
   }))
   const assigneeId = await choose<string | null>({
-    title: `Assign ${task.title}`,
-    message: whoseTask(task),
+    title: 'Who takes this?',
+    message: joinParts(task.title, whoseTask(task)),
     choices: [
       ...staff.filter(({ value }) => value === me),
       ...staff.filter(({ value }) => value !== me),

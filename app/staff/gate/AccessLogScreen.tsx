@@ -16,6 +16,9 @@ function whoOf({ channel, userName, holderType, holderName }: AccessAttempt): st
   return holderType ? joinParts(holderName, holderLabels[holderType]) : 'Someone'
 }
 
+const gotIn = ({ outcome }: AccessAttempt): boolean =>
+  outcome === 'opened' || outcome === 'admitted'
+
 export function AccessLogScreen(): ReactElement {
   const view = useViewpoint()
   return (
@@ -28,11 +31,9 @@ export function AccessLogScreen(): ReactElement {
       }}
       renderItem={(attempt) => (
         <Row
-          icon={
-            attempt.outcome === 'opened' || attempt.outcome === 'admitted' ? 'checkmark' : 'close'
-          }
+          icon={gotIn(attempt) ? 'checkmark' : 'close'}
           title={whoOf(attempt)}
-          tag={outcomeLabels[attempt.outcome]}
+          tag={{ label: outcomeLabels[attempt.outcome], warning: !gotIn(attempt) }}
           detail={joinParts(
             momentLabel(attempt.at, view),
             attempt.accessPointName,

@@ -39,10 +39,10 @@ export const queueFeature: Feature = {
     'POST /queue/:kind/:id/status': async (ctx, { params, body }) => {
       const task = await readTask(ctx, params)
       if (!task.nextStatuses.includes(body.status)) {
-        throw new Refusal(
-          'conflict',
-          `${sentenceCase(task.status)} can only become: ${task.nextStatuses.join(', ')}.`
+        const [present, wanted] = [task.status, body.status].map((each) =>
+          sentenceCase(each).toLowerCase()
         )
+        throw new Refusal('conflict', `This is ${present} now, so it cannot be marked ${wanted}.`)
       }
       await queueSources[task.kind].setStatus(ctx, task.id, body.status, body.reason)
       publish(ctx, 'staff', { type: 'queue.changed' })
