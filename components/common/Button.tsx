@@ -53,7 +53,7 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={20} color={tone} />
       )}
-      <Text tone={tone} className="shrink text-center font-bold">
+      <Text tone={tone} className="min-w-0 shrink text-center font-bold">
         {isBusy ? busyLabel : label}
       </Text>
     </Touch>

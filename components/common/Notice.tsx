@@ -20,7 +20,7 @@ export function Notice({
   return (
     <View role="status" className="flex-row items-center gap-2 rounded-xl bg-amber-wash px-3">
       <Icon name={icon} size={18} color="amber" />
-      <Text variant="action" tone="amber" className="flex-1 py-2">
+      <Text variant="action" tone="amber" className="min-w-0 flex-1 py-2">
         {message}
       </Text>
       {children}

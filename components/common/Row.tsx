@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react'
 
-import { Switch, View } from 'react-native'
+import { Pressable, Switch, View } from 'react-native'
 
 import type { IconName } from '@/constants/icons'
 import { colors } from '@/constants/theme'
+import { useCramped } from '@/hooks/layout'
 
 import { Icon, IconTile } from './Icon'
 import { Tag } from './Tag'
@@ -23,6 +24,8 @@ type Props = {
   onPress?: PressHandler
   /** Controls or a value at the end, outside the row's own target. */
   trailing?: ReactNode
+  /** A chip at the end, which moves below where there is no room. */
+  action?: ReactNode
   /** Shown below, such as chips. */
   children?: ReactNode
 }
@@ -36,9 +39,12 @@ export function Row({
   danger,
   onPress,
   trailing,
+  action,
   children
 }: Props): ReactElement {
   const { press } = usePress(() => onPress?.())
+  const isCramped = useCramped()
+  const end = trailing || (!isCramped && action)
   const layout = 'flex-1 flex-row items-center gap-3 py-3'
   const content = (
     <>
@@ -54,7 +60,7 @@ export function Row({
       )}
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text variant="strong" tone={danger ? 'danger' : 'slate'} className="shrink">
+          <Text variant="strong" tone={danger ? 'danger' : 'slate'} className="min-w-0 shrink">
             {title}
           </Text>
           {tag ? (
@@ -65,7 +71,7 @@ export function Row({
         </View>
         {detail ? <Text variant="detail">{detail}</Text> : null}
       </View>
-      {onPress && !trailing && <Icon name="chevron-forward" size={18} color="muted" />}
+      {onPress && !end && <Icon name="chevron-forward" size={18} color="muted" />}
     </>
   )
   return (
@@ -78,8 +84,9 @@ export function Row({
         ) : (
           <View className={layout}>{content}</View>
         )}
-        {trailing}
+        {end}
       </View>
+      {isCramped && action ? <View className="-mt-2 items-end pb-1.5">{action}</View> : null}
       {children}
     </View>
   )
@@ -101,14 +108,22 @@ export function SwitchRow({
     <Row
       {...row}
       trailing={
-        <Switch
-          aria-label={row.title}
-          value={value}
-          onValueChange={onChange}
-          trackColor={track}
-          hitSlop={12}
-          {...thumb}
-        />
+        <View className="min-h-11 min-w-14 items-end justify-center">
+          {/* A browser's switch is 20 points high and ignores hitSlop. */}
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={() => onChange(!value)}
+            className="absolute inset-0"
+          />
+          <Switch
+            aria-label={row.title}
+            value={value}
+            onValueChange={onChange}
+            trackColor={track}
+            {...thumb}
+          />
+        </View>
       }
     />
   )

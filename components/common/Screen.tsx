@@ -66,7 +66,7 @@ export function Frame({ title, titleAction, footer, problem, children }: FramePr
       style={{ flex: 1, backgroundColor: colors.white, paddingTop: headerHeight ? 0 : top }}>
       {title ? (
         <View className="min-h-16 flex-row items-center gap-2 px-4 pt-3">
-          <Text variant="title" className="flex-1">
+          <Text variant="title" className="min-w-0 flex-1">
             {title}
           </Text>
           {titleAction}

@@ -47,7 +47,7 @@ export function TaskRow({ task, view, onCancel }: Props): ReactElement {
       <IconTile name={icons[task.kind]} />
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center gap-1.5">
-          <Text variant="strong" className="shrink grow">
+          <Text variant="strong" className="min-w-0 shrink grow">
             {title}
           </Text>
           <View>

@@ -16,7 +16,7 @@ export function WaitingToJoin(): ReactElement | null {
       onPress={() => go('PendingUsers')}
       className="flex-row items-center gap-3 rounded-2xl bg-slate p-4">
       <Icon name="person-add-outline" color="white" />
-      <Text variant="strong" tone="white" className="flex-1">
+      <Text variant="strong" tone="white" className="min-w-0 flex-1">
         {label}
       </Text>
       <Icon name="chevron-forward" size={18} color="white" />

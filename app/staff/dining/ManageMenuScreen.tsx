@@ -46,7 +46,7 @@ export function ManageMenuScreen({
           detail={joinParts(dish.section, formatMoney(dish.price, view))}
           tag={!dish.active ? 'Retired' : dish.available ? undefined : 'Sold out'}
           onPress={() => go('EditDish', { venueId: id, id: dish.id })}
-          trailing={
+          action={
             dish.active && (
               <Chip
                 label={saleAction(dish)}

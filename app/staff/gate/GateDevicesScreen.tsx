@@ -41,7 +41,7 @@ export function GateDevicesScreen(): ReactElement {
           icon="tablet-portrait-outline"
           title={device.name}
           detail={joinParts(device.accessPointName, `Paired ${pastLabel(device.pairedAt, view)}`)}
-          trailing={
+          action={
             <Chip
               label="Unpair"
               spokenLabel={`Unpair ${device.name}`}
