@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import fs from 'node:fs/promises'
 
 import { button, expect, ny, test, text } from './harness'
@@ -81,6 +82,26 @@ test('new staff see the building’s settings only once they are made a manager'
   await ana.getByLabel('Name', { exact: true }).fill('Plant care')
   await button(ana, 'Save').click()
   await expect(button(ana, /^Plant care .* Free/)).toBeVisible()
+})
+
+test('an address that is not open to someone, or names nothing, offers only the way back', async ({
+  phones
+}) => {
+  async function expectDeadEnd(page, path, title) {
+    await page.goto(`/app${path}`)
+    await expect(page.getByRole('heading', { name: title })).toBeVisible()
+    await expect(page.getByRole('button')).toHaveText(['Go back'])
+  }
+  const porter = await phones.open('porter')
+  for (const path of ['/manage/staff', '/manage/units', '/manage/doors/elevator', '/charges'])
+    await expectDeadEnd(porter, path, 'Not open to you')
+  await button(porter, 'Go back').click()
+  await expect(porter.getByRole('heading', { name: 'Queue' })).toBeVisible()
+
+  const manager = await phones.open('desk')
+  const id = randomUUID()
+  for (const path of [`units/${id}`, `amenity/${id}`, `menu/${id}`, `menu/${id}/dish`, 'units/4B'])
+    await expectDeadEnd(manager, `/manage/${path}`, 'Not found')
 })
 
 test('charges are saved as a CSV file that Excel reads as UTF-8', async ({ phones }) => {

@@ -12,8 +12,11 @@ import { saveFile } from '@/lib/device/files'
 
 import { useList, useRead } from './queries'
 import type { PagedRead, Read } from './queries'
+import { useAccount } from './session'
 
 type SavedUnit = Omit<UnitDetail, 'households'>
+
+export const useCanManage = (): boolean => useAccount().user.permissions.includes('manage')
 
 export const useUnitsInUse = (search: string): PagedRead<Unit> =>
   useList(

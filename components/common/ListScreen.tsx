@@ -7,10 +7,11 @@ import type { FlashListRef } from '@shopify/flash-list'
 
 import type { PagedRead, Read } from '@/hooks/queries'
 
+import { DeadEnd, deadEndOf } from './DeadEnd'
 import { EmptyState } from './EmptyState'
 import type { EmptyProps } from './EmptyState'
 import { Loading, StaleNotice, Unloaded } from './ReadState'
-import { Frame, useContentPadding, usePullToRefresh } from './Screen'
+import { Frame, Screen, useContentPadding, usePullToRefresh } from './Screen'
 import type { FrameProps } from './Screen'
 
 type Props<Item> = Omit<FrameProps, 'children'> & {
@@ -36,6 +37,16 @@ export function ListScreen<Item extends { id: string }>({
   listRef,
   ...frame
 }: Props<Item>): ReactElement {
+  const refreshControl = usePullToRefresh(list.refetch)
+  const padding = useContentPadding(Boolean(frame.footer))
+  const deadEnd = deadEndOf(list.error)
+  if (deadEnd)
+    return (
+      <Screen {...frame} footer={undefined}>
+        {header}
+        <DeadEnd {...deadEnd} />
+      </Screen>
+    )
   return (
     <Frame {...frame}>
       <FlashList
@@ -46,8 +57,8 @@ export function ListScreen<Item extends { id: string }>({
         onEndReached={list.loadMore}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={stayAtOffset}
-        refreshControl={usePullToRefresh(list.refetch)}
-        contentContainerStyle={useContentPadding(Boolean(frame.footer))}
+        refreshControl={refreshControl}
+        contentContainerStyle={padding}
         ListHeaderComponent={
           <View className="gap-3 pt-3">
             <StaleNotice read={list} />

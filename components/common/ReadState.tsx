@@ -13,6 +13,7 @@ import { clockOffset } from '@/lib/clock'
 import { pastLabel } from '@/utils/when'
 
 import { Button } from './Button'
+import { DeadEnd, deadEndOf } from './DeadEnd'
 import { EmptyState } from './EmptyState'
 import { Notice } from './Notice'
 import { Text } from './Text'
@@ -25,6 +26,8 @@ export const Loading = (): ReactElement => (
 /** What stands in for a read that has no answer yet. A failure never reads as empty. */
 export function Unloaded({ read: { error, refetch } }: { read: Read<unknown> }): ReactElement {
   if (!error) return <Loading />
+  const deadEnd = deadEndOf(error)
+  if (deadEnd) return <DeadEnd {...deadEnd} />
   const isOffline = hasCode(error, 'offline')
   return (
     <EmptyState
@@ -60,7 +63,7 @@ export function StaleNotice({
   )
 }
 
-/** Draws a read's answer, or its loading, failed or offline state. */
+/** Draws a read's answer, or its loading, failed or offline state. A dead end hides a cached copy. */
 export function Loaded<Data>({
   read,
   children
@@ -68,7 +71,7 @@ export function Loaded<Data>({
   read: Read<Data>
   children: (data: Data) => ReactNode
 }): ReactElement {
-  if (read.data === undefined) return <Unloaded read={read} />
+  if (read.data === undefined || deadEndOf(read.error)) return <Unloaded read={read} />
   return (
     <>
       <StaleNotice read={read} />

@@ -1,28 +1,49 @@
 import { useEffect, useState } from 'react'
 import type { ReactElement } from 'react'
 
-import { Unloaded } from '@/components/common/ReadState'
+import { DeadEnd, deadEndOf } from '@/components/common/DeadEnd'
+import { Loading, Unloaded } from '@/components/common/ReadState'
 import { Screen } from '@/components/common/Screen'
 import type { Read } from '@/hooks/queries'
 
-type Props<Data, Record> = {
-  read: Read<Data>
-  pick: (data: Data) => Record | undefined
-  children: (record: Record) => ReactElement
-}
-
-const gone = new Error('This was not found.')
+type Props<Record> = { read: Read<Record>; children: (record: Record) => ReactElement }
 
 /** Reads a record afresh before its form opens, since saving a cached copy would undo a colleague's change. */
-export function Editing<Data, Record>({ read, pick, children }: Props<Data, Record>): ReactElement {
-  const [isFresh, setFresh] = useState(false)
-  const { data, error, refetch } = read
-  useEffect(() => void refetch().then(() => setFresh(true)), [refetch])
-  const record = isFresh && data !== undefined ? pick(data) : undefined
-  if (record) return children(record)
+export function Editing<Record>({ read, children }: Props<Record>): ReactElement {
+  const { data, error, dataUpdatedAt, refetch } = read
+  const [cachedAt] = useState(dataUpdatedAt)
+  const [hasAsked, setAsked] = useState(false)
+  useEffect(() => void refetch().then(() => setAsked(true)), [refetch])
+  const isFresh = hasAsked && (!error || dataUpdatedAt !== cachedAt) && !deadEndOf(error)
+  if (isFresh && data !== undefined) return children(data)
   return (
     <Screen>
-      <Unloaded read={{ ...read, error: isFresh ? (error ?? gone) : null }} />
+      {isFresh ? (
+        <DeadEnd kind="missing" detail="Go back, and choose one from the list." />
+      ) : hasAsked ? (
+        <Unloaded read={read} />
+      ) : (
+        <Loading />
+      )}
     </Screen>
+  )
+}
+
+/** The same for one record of a list. With no id, the form is for a new one. */
+export function EditingListed<Record extends { id: string }>({
+  list,
+  id,
+  children
+}: {
+  list: Read<Record[]>
+  id: string | undefined
+  children: (record?: Record) => ReactElement
+}): ReactElement {
+  if (!id) return children()
+  const data = list.data?.find((each) => each.id === id)
+  return (
+    <Editing key={id} read={{ ...list, data }}>
+      {children}
+    </Editing>
   )
 }

@@ -3,15 +3,15 @@ import type { ReactElement } from 'react'
 import { Button } from '@/components/common/Button'
 import { FormAmount } from '@/components/common/FormAmount'
 import { FormChips, FormField } from '@/components/common/FormField'
-import { Unloaded } from '@/components/common/ReadState'
 import { Screen } from '@/components/common/Screen'
 import { retireDish } from '@/components/dining/retire'
+import { Editing } from '@/components/manage/Editing'
 import { dishInput } from '@/domain/contracts/venues'
 import type { Dish } from '@/domain/contracts/venues'
 import { ingredients } from '@/domain/rules/diet'
 import { sentenceCase } from '@/domain/rules/wording'
 import { useSubmit } from '@/hooks/forms'
-import { saveDish, setDishActive, useDish } from '@/hooks/venues'
+import { saveDish, setDishActive, useDish, useVenue } from '@/hooks/venues'
 import { goBackTo } from '@/lib/navigation'
 import type { ScreenProps } from '@/lib/navigation'
 
@@ -58,14 +58,13 @@ function DishForm({ venueId, dish }: { venueId: string; dish?: Dish }): ReactEle
   )
 }
 
-function SavedDish({ id }: { id: string }): ReactElement {
-  const read = useDish(id)
-  return read.data ? (
-    <DishForm venueId={read.data.venueId} dish={read.data} />
-  ) : (
-    <Unloaded read={read} />
-  )
-}
+const SavedDish = ({ id }: { id: string }): ReactElement => (
+  <Editing read={useDish(id)}>{(dish) => <DishForm venueId={dish.venueId} dish={dish} />}</Editing>
+)
+
+const NewDish = ({ venueId }: { venueId: string }): ReactElement => (
+  <Editing read={useVenue(venueId)}>{({ id }) => <DishForm venueId={id} />}</Editing>
+)
 
 export const EditDishScreen = ({ route: { params } }: ScreenProps<'EditDish'>): ReactElement =>
-  params.id ? <SavedDish id={params.id} /> : <DishForm venueId={params.venueId} />
+  params.id ? <SavedDish id={params.id} /> : <NewDish venueId={params.venueId} />

@@ -5,9 +5,9 @@ import { View } from 'react-native'
 import { Button } from '@/components/common/Button'
 import { FormAmount } from '@/components/common/FormAmount'
 import { FormField } from '@/components/common/FormField'
-import { Unloaded } from '@/components/common/ReadState'
 import { Screen } from '@/components/common/Screen'
 import { retireVenue } from '@/components/dining/retire'
+import { Editing } from '@/components/manage/Editing'
 import { FormHour } from '@/components/manage/FormInputs'
 import { venueInput } from '@/domain/contracts/venues'
 import type { Venue } from '@/domain/contracts/venues'
@@ -50,10 +50,9 @@ function VenueForm({ venue }: { venue?: Venue }): ReactElement {
   )
 }
 
-function SavedVenue({ id }: { id: string }): ReactElement {
-  const read = useVenue(id)
-  return read.data ? <VenueForm venue={read.data} /> : <Unloaded read={read} />
-}
+const SavedVenue = ({ id }: { id: string }): ReactElement => (
+  <Editing read={useVenue(id)}>{(venue) => <VenueForm venue={venue} />}</Editing>
+)
 
 export const EditVenueScreen = ({ route: { params } }: ScreenProps<'EditVenue'>): ReactElement =>
   params?.id ? <SavedVenue id={params.id} /> : <VenueForm />

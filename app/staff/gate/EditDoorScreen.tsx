@@ -3,13 +3,12 @@ import type { ReactElement } from 'react'
 import { z } from 'zod'
 
 import { Button } from '@/components/common/Button'
-import { EmptyState } from '@/components/common/EmptyState'
 import { Facts } from '@/components/common/Facts'
 import { FormChips, FormField, useBinding } from '@/components/common/FormField'
-import { Loaded } from '@/components/common/ReadState'
 import { SwitchRow } from '@/components/common/Row'
 import { Screen } from '@/components/common/Screen'
 import { floorKeypad, typedFloor } from '@/components/doors/floorInput'
+import { EditingListed } from '@/components/manage/Editing'
 import { accessPointInput } from '@/domain/contracts/doors'
 import type { ManagedAccessPoint } from '@/domain/contracts/doors'
 import { saveDoor, setDoorActive, useManagedDoors } from '@/hooks/doors'
@@ -85,22 +84,8 @@ function DoorForm({ door }: { door?: ManagedAccessPoint }): ReactElement {
   )
 }
 
-export function EditDoorScreen({ route }: ScreenProps<'EditDoor'>): ReactElement {
-  const id = route.params?.id
-  const doors = useManagedDoors()
-  const door = doors.data?.find((each) => each.id === id)
-  if (door || !id) return <DoorForm key={id} door={door} />
-  return (
-    <Screen>
-      <Loaded read={doors}>
-        {() => (
-          <EmptyState
-            icon="key-outline"
-            title="No such door"
-            detail="Go back and choose one from the list."
-          />
-        )}
-      </Loaded>
-    </Screen>
-  )
-}
+export const EditDoorScreen = ({ route }: ScreenProps<'EditDoor'>): ReactElement => (
+  <EditingListed list={useManagedDoors()} id={route.params?.id}>
+    {(door) => <DoorForm door={door} />}
+  </EditingListed>
+)

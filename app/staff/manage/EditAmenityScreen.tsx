@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 
 import { AmenityFields } from '@/components/manage/AmenityFields'
 import { CatalogForm } from '@/components/manage/CatalogForm'
-import { Editing } from '@/components/manage/Editing'
+import { EditingListed } from '@/components/manage/Editing'
 import { amenityInput } from '@/domain/contracts/manage'
 import type { AmenityInput } from '@/domain/contracts/manage'
 import { amenityWrites, useAllAmenities } from '@/hooks/manageCatalog'
@@ -23,16 +23,17 @@ const blank: AmenityInput = {
 
 export function EditAmenityScreen({ route }: ScreenProps<'EditAmenity'>): ReactElement {
   const id = route.params?.id
-  const list = useAllAmenities()
-  const formFor = (defaults: AmenityInput): ReactElement => (
-    <CatalogForm id={id} schema={amenityInput} defaults={defaults} writes={amenityWrites}>
-      {(form) => <AmenityFields form={form} />}
-    </CatalogForm>
-  )
-  if (!id) return formFor(blank)
   return (
-    <Editing read={list} pick={(all) => all.find((each) => each.id === id)}>
-      {formFor}
-    </Editing>
+    <EditingListed list={useAllAmenities()} id={id}>
+      {(amenity) => (
+        <CatalogForm
+          id={id}
+          schema={amenityInput}
+          defaults={amenity ?? blank}
+          writes={amenityWrites}>
+          {(form) => <AmenityFields form={form} />}
+        </CatalogForm>
+      )}
+    </EditingListed>
   )
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 
 import { CatalogForm } from '@/components/manage/CatalogForm'
-import { Editing } from '@/components/manage/Editing'
+import { EditingListed } from '@/components/manage/Editing'
 import { ServiceFields } from '@/components/manage/ServiceFields'
 import { serviceInput } from '@/domain/contracts/manage'
 import type { ServiceInput } from '@/domain/contracts/manage'
@@ -24,16 +24,17 @@ const blank: ServiceInput = {
 
 export function EditServiceScreen({ route }: ScreenProps<'EditService'>): ReactElement {
   const id = route.params?.id
-  const list = useAllServices()
-  const formFor = (defaults: ServiceInput): ReactElement => (
-    <CatalogForm id={id} schema={serviceInput} defaults={defaults} writes={serviceWrites}>
-      {(form) => <ServiceFields form={form} />}
-    </CatalogForm>
-  )
-  if (!id) return formFor(blank)
   return (
-    <Editing read={list} pick={(all) => all.find((each) => each.id === id)}>
-      {formFor}
-    </Editing>
+    <EditingListed list={useAllServices()} id={id}>
+      {(service) => (
+        <CatalogForm
+          id={id}
+          schema={serviceInput}
+          defaults={service ?? blank}
+          writes={serviceWrites}>
+          {(form) => <ServiceFields form={form} />}
+        </CatalogForm>
+      )}
+    </EditingListed>
   )
 }

@@ -46,13 +46,9 @@ function UnitForm({ unit }: { unit?: UnitDetail }): ReactElement {
   )
 }
 
-function SavedUnitForm({ id }: { id: string }): ReactElement {
-  return (
-    <Editing read={useUnit(id)} pick={(unit) => unit}>
-      {(unit) => <UnitForm unit={unit} />}
-    </Editing>
-  )
-}
+const SavedUnitForm = ({ id }: { id: string }): ReactElement => (
+  <Editing read={useUnit(id)}>{(unit) => <UnitForm unit={unit} />}</Editing>
+)
 
 export function EditUnitScreen({ route }: ScreenProps<'EditUnit'>): ReactElement {
   const id = route.params?.id

@@ -5,7 +5,7 @@ import { View } from 'react-native'
 import { Row } from '@/components/common/Row'
 import { Screen } from '@/components/common/Screen'
 import { Text } from '@/components/common/Text'
-import { useAccount } from '@/hooks/session'
+import { useCanManage } from '@/hooks/manage'
 import { go } from '@/lib/navigation'
 
 const sections = [
@@ -46,7 +46,7 @@ const sections = [
 ] as const
 
 export function ManageScreen(): ReactElement {
-  const canManage = useAccount().user.permissions.includes('manage')
+  const canManage = useCanManage()
   return (
     <Screen title="Manage">
       {sections
