@@ -44,11 +44,12 @@ export async function runCommandLine(
   if (!name || ['--help', '-h', 'help'].includes(name)) return console.log(overview)
   const command = commands.get(name)
   if (!command) throw new Error(`There is no command "${name}".\n\n${overview}`)
-  const { values, positionals } = parseArgs({
-    args,
-    options: { ...command.options, help: { type: 'boolean', short: 'h' } },
-    allowPositionals: true
-  })
+  const options = { ...command.options, help: { type: 'boolean', short: 'h' } } as const
+  // Node's own message for this is about positional arguments.
+  for (const token of parseArgs({ args, options, strict: false, tokens: true }).tokens)
+    if (token.kind === 'option' && !Object.hasOwn(options, token.name))
+      throw new Error(`There is no option ${token.rawName}.\n\n${helpFor(name, command)}`)
+  const { values, positionals } = parseArgs({ args, options, allowPositionals: true })
   if (values.help) return console.log(helpFor(name, command))
   const extra = positionals[command.file ? 1 : 0]
   if (extra !== undefined)

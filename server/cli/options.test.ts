@@ -92,6 +92,7 @@ test('help describes a command, and stray words are refused', async () => {
   await run('restore', '--help')
   expect(log).toHaveBeenCalledWith(expect.stringContaining('--replace'))
   await expect(run('start')).rejects.toThrow('There is no command "start"')
+  await expect(run('serve', '--port', '80')).rejects.toThrow('There is no option --port.')
   await expect(run('init', '--name', 'Elm', 'Court')).rejects.toThrow('Put quotes around')
   log.mockRestore()
 })
