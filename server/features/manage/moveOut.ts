@@ -21,6 +21,9 @@ import {
 
 import { peopleOf } from './units'
 
+// With a null id, PostgreSQL would plan the diary afresh on every call.
+const NOBODY = { id: '00000000-0000-0000-0000-000000000000', name: '' }
+
 const diaryOf = prepared<{ listed: DiaryItemBase[] }>(sql`select ${listedItems} as listed`)
 
 /** What is still ahead in these people's diaries, by id. */
@@ -36,8 +39,13 @@ async function itemsAhead(
   const dayStart = dayRange(dateIn(now, timeZone), timeZone).start
   const items = new Map<string, AffectedItem>()
   // Nobody's diary comes first, which gives what belongs to the household as a whole.
-  for (const { id: userId, name: who } of [{ id: null, name: '' }, ...people]) {
-    const { listed } = only(await diaryOf(ctx.db, { userId, householdId, now, dayStart }))
+  const diaries = await Promise.all(
+    [NOBODY, ...people].map(async ({ id: userId, name: who }) => ({
+      who,
+      ...only(await diaryOf(ctx.db, { userId, householdId, now, dayStart }))
+    }))
+  )
+  for (const { who, listed } of diaries) {
     for (const item of listed) {
       const isAhead = item.status !== 'cancelled' && (item.open || (item.end ?? item.start) > now)
       if (isAhead && !items.has(item.id)) items.set(item.id, { ...item, who })
