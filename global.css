@@ -2,10 +2,14 @@
 @tailwind components;
 @tailwind utilities;
 
-/* The stack hides a covered screen with display: none, which would make its list forget its place. */
-[aria-hidden='true'][style*='display: none'] {
+/* The stack hides a covered screen with display: none, which would make its list forget its place,
+   and a covered tab is only put behind, where the keyboard would still reach it.
+   Without content-visibility, hiding either would restyle everything in it. */
+[aria-hidden='true'][style*='display: none'],
+[style*='z-index: -1'] > [aria-hidden='true'] {
   display: flex !important;
   visibility: hidden;
+  content-visibility: hidden;
 }
 
 /* Its box keeps the space while the font loads. */
