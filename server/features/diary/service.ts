@@ -1,6 +1,8 @@
-import { and, eq } from 'drizzle-orm'
+import { sql } from 'drizzle-orm'
 
+import { sendAhead } from '@/db/pipeline'
 import { diaryChanges } from '@/db/schema/home'
+import { prepared } from '@/db/sql'
 import type { DiaryKind } from '@/domain/contracts/home'
 import { addMinutes } from '@/domain/rules/time'
 import type { Instant } from '@/domain/rules/time'
@@ -65,14 +67,16 @@ export async function recordChange(
   diaryChanged(ctx, item.userId)
 }
 
+const forgetChange = prepared(
+  sql`delete from ${diaryChanges} where item_id = ${sql.placeholder('itemId')} and user_id = ${sql.placeholder('userId')}`
+)
+
 export async function acknowledgeChange(
   ctx: Context,
   userId: string,
   itemId: string
 ): Promise<void> {
-  await ctx.db
-    .delete(diaryChanges)
-    .where(and(eq(diaryChanges.itemId, itemId), eq(diaryChanges.userId, userId)))
+  await sendAhead(ctx.db, forgetChange(ctx.db, { itemId, userId }))
   diaryChanged(ctx, userId)
 }
 

@@ -1,6 +1,7 @@
 import { and, eq, inArray } from 'drizzle-orm'
 import type { SQL } from 'drizzle-orm'
 
+import { sendAhead } from '@/db/pipeline'
 import { series, serviceRequests } from '@/db/schema/requests'
 import { only } from '@/db/sql'
 import type { ServiceRequest } from '@/domain/contracts/requests'
@@ -47,7 +48,8 @@ const lockVisible = async (ctx: ActorContext, id: string): Promise<Locked> =>
   lockRequest(ctx, await requestDiary.readVisible(ctx, id))
 
 async function change(ctx: Context, row: Row, values: Partial<Row>): Promise<void> {
-  await ctx.db.update(serviceRequests).set(values).where(eq(serviceRequests.id, row.id))
+  const update = ctx.db.update(serviceRequests).set(values).where(eq(serviceRequests.id, row.id))
+  await sendAhead(ctx.db, update.execute())
   await rescore(ctx, serviceSuggestions, row.userId, row.serviceId)
   diaryChanged(ctx, row.userId)
 }
