@@ -15,10 +15,10 @@ async function administer(statement) {
 }
 
 /** A database of the test's own: empty, or a copy of the one named `template`. */
-export async function scratchStorage(template?: string) {
+export async function scratchStorage(template?: string, isEmbedded = !postgresUrl) {
   const name = `concierge_${randomUUID().replaceAll('-', '')}`
   const dataDir = path.join(os.tmpdir(), name)
-  if (!postgresUrl) {
+  if (isEmbedded) {
     if (template) fs.cpSync(path.join(os.tmpdir(), template), dataDir, { recursive: true })
     return {
       name,
