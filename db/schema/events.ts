@@ -80,6 +80,8 @@ export const invites = pgTable(
   },
   (table) => [
     unique().on(table.eventId, table.toUserId),
+    index().on(table.fromUserId),
+    index().on(table.toUserId),
     index('invites_unanswered')
       .on(table.toUserId)
       .where(sql`${table.state} = 'sent'`)

@@ -46,5 +46,5 @@ export const recommendations = pgTable(
     history: jsonb().$type<History>(),
     dismissed: boolean().notNull().default(false)
   },
-  (table) => [primaryKey({ columns: [table.userId, table.refId] })]
+  (table) => [primaryKey({ columns: [table.userId, table.refId] }), index().on(table.refId)]
 )

@@ -21,6 +21,7 @@ export const notifications = pgTable(
   },
   (table) => [
     index().on(table.userId, table.createdAt),
+    index().on(table.link),
     index('notifications_unread')
       .on(table.userId)
       .where(sql`not ${table.read}`)

@@ -2,6 +2,8 @@ import { tzOffset } from '@date-fns/tz/tzOffset'
 import { addMonths } from 'date-fns/addMonths'
 import { formatISO } from 'date-fns/formatISO'
 
+import { memory } from './memory'
+
 /** ISO 8601 in UTC with milliseconds, so that `<` and `===` compare instants correctly. */
 export type Instant = string
 /** `YYYY-MM-DD`, with no zone. */
@@ -44,20 +46,7 @@ export const weekdayOf = (date: PlainDate): number => new Date(date).getUTCDay()
 export const addCalendarMonths = (date: PlainDate, months: number): PlainDate =>
   formatISO(addMonths(new Date(`${date}T12:00`), months), { representation: 'date' })
 
-const MAX_REMEMBERED = 20_000
-
-/** Asking Intl for an offset is slow, and the same few days are converted over and over. */
-function memory<Value>(): (key: string, compute: () => Value) => Value {
-  const known = new Map<string, Value>()
-  return (key, compute) => {
-    let value = known.get(key)
-    if (value === undefined) {
-      if (known.size >= MAX_REMEMBERED) known.clear()
-      known.set(key, (value = compute()))
-    }
-    return value
-  }
-}
+// Asking Intl for an offset is slow, and the same few days are converted over and over.
 const readings = memory<Readonly<WallClock>>()
 const instants = memory<Instant>()
 const dates = memory<PlainDate>()

@@ -1,3 +1,4 @@
+import { memory } from './memory'
 import { wallClock, weekdayNames, weekdayOf } from './time'
 import type { Instant, PlainDate } from './time'
 
@@ -18,14 +19,14 @@ const monthNames = [
   'December'
 ]
 
-const clockFormats = new Map<string, Intl.DateTimeFormat>()
+const clockFormats = memory<Intl.DateTimeFormat>()
 
 /** "7:00 PM", for a minute counted from midnight. Its space never breaks a line. */
 export function formatMinute(minute: number, locale: string): string {
-  const format =
-    clockFormats.get(locale) ??
-    new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' })
-  clockFormats.set(locale, format)
+  const format = clockFormats(
+    locale,
+    () => new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit', timeZone: 'UTC' })
+  )
   return format.format(minute * 60_000).replace(/\s/g, '\u00a0')
 }
 

@@ -2,7 +2,8 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js'
 import type { CountryCode } from 'libphonenumber-js'
 import { z } from 'zod'
 
-import { Refusal } from '@/server/core/refusal'
+import type { Context } from '@/server/core/context'
+import { enforce, Refusal } from '@/server/core/refusal'
 import type { Contact } from '@/server/ports/codeSender'
 
 /** An email without case, or a phone as E.164. `field` is the input that an error is shown beside. */
@@ -18,4 +19,15 @@ export function parseContact(typed: string, phoneCountry: string, field?: string
   if (!phone?.isValid())
     throw new Refusal('invalid_input', 'That is not a valid email or phone number.', field)
   return { channel: 'phone', target: phone.number }
+}
+
+/** The contact of someone who is to sign in later, refused if no code could reach them. */
+export function reachableContact(ctx: Context, typed: string, field: string): Contact {
+  const contact = parseContact(typed, ctx.building.phoneCountry, field)
+  enforce(
+    !ctx.ports.codeSender.channels.includes(contact.channel) &&
+      `This building cannot send sign-in codes by ${contact.channel}.`,
+    field
+  )
+  return contact
 }

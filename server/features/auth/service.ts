@@ -1,3 +1,3 @@
 export { sendCode, withCode } from './codes'
-export { parseContact } from './contact'
+export { parseContact, reachableContact } from './contact'
 export { endSessions, startSession } from './sessions'

@@ -1,25 +1,22 @@
-import { sql } from 'drizzle-orm'
+import { and, eq, ne, sql } from 'drizzle-orm'
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core'
 
 import { sendAhead } from '@/db/pipeline'
 import { diaryChanges } from '@/db/schema/home'
 import { prepared } from '@/db/sql'
-import type { DiaryKind } from '@/domain/contracts/home'
-import { addMinutes } from '@/domain/rules/time'
 import type { Instant } from '@/domain/rules/time'
-import { formatMoment, formatTime } from '@/domain/rules/wording'
+import { formatMoment } from '@/domain/rules/wording'
 import type { ActorContext, Context } from '@/server/core/context'
 import { publish } from '@/server/core/events'
 import { enforce } from '@/server/core/refusal'
 import { notify } from '@/server/features/notifications/service'
 
+import { linkTo } from './subject'
+import type { Subject } from './subject'
+
+export { reminderTime, sendReminders } from './reminders'
 export { changeFields, diarySource, viewer } from './source'
-
-const REMINDER_MINUTES = 60
-
-type Subject = { kind: DiaryKind; id: string; userId: string; title: string; start: Instant }
-
-export const linkTo = ({ kind, id }: { kind: DiaryKind; id: string }): string =>
-  `/diary/${kind}/${id}`
+export { linkTo }
 
 /** Refreshes the user's Home on every device, and the staff queue. */
 export function diaryChanged(ctx: Context, userId: string): void {
@@ -80,23 +77,12 @@ export async function acknowledgeChange(
   diaryChanged(ctx, userId)
 }
 
-/** When to remind of a booking; never, if it is made closer to its start than that. */
-export function reminderTime(ctx: Context, start: Instant): Instant | null {
-  const remindAt = addMinutes(start, -REMINDER_MINUTES)
-  return remindAt > ctx.now ? remindAt : null
-}
+type Noted = PgTable & Record<'userId' | 'notes', PgColumn>
 
-/** Clear the item's reminder time in the same transaction, so that it is sent once. */
-export async function remind(ctx: Context, item: Subject): Promise<void> {
-  if (item.start <= ctx.now) return
-  await notify(
-    ctx,
-    { user: item.userId },
-    {
-      topic: 'reminders',
-      title: `${item.title} at ${formatTime(item.start, ctx.building)}`,
-      body: 'It starts within the hour.',
-      link: linkTo(item)
-    }
-  )
+/** Blanks what an erased account typed on its bookings, which the building keeps. */
+export async function eraseNotes(ctx: Context, table: Noted, userId: string): Promise<void> {
+  await ctx.db
+    .update(table)
+    .set({ notes: '' })
+    .where(and(eq(table.userId, userId), ne(table.notes, '')))
 }

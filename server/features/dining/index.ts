@@ -1,9 +1,10 @@
-import { and, eq, ne, sql } from 'drizzle-orm'
+import { and, eq, sql } from 'drizzle-orm'
 
 import { orders, venues } from '@/db/schema/dining'
 import { diningContract } from '@/domain/contracts/dining'
 import { transaction } from '@/server/core/context'
 import type { Feature } from '@/server/core/feature'
+import { eraseNotes } from '@/server/features/diary/service'
 import { implement } from '@/server/http/handlers'
 
 import { cancelUnstartedOrders } from './changes'
@@ -68,9 +69,5 @@ export const diningFeature: Feature = {
   jobs: [refundJob],
   sweep: (ctx) => transaction(ctx, cancelUnpaidOrders),
   userLeft: (ctx, user) => cancelUnstartedOrders(ctx, eq(orders.userId, user.id), null),
-  userErased: async (ctx, user) =>
-    void (await ctx.db
-      .update(orders)
-      .set({ notes: '' })
-      .where(and(eq(orders.userId, user.id), ne(orders.notes, ''))))
+  userErased: (ctx, user) => eraseNotes(ctx, orders, user.id)
 }

@@ -12,7 +12,7 @@ import { acknowledgeChange, diaryChanged, reminderTime } from '@/server/features
 import { isConfirmed, lockEvent, lockOpenEvent } from './catalog'
 import type { EventRow } from './catalog'
 import { eventDiary } from './diary'
-import { rescoreEvents } from './suggestions'
+import { rescoreGuests } from './suggestions'
 
 type BookingRow = typeof eventBookings.$inferSelect
 
@@ -76,7 +76,7 @@ export async function setSpots(
       .returning({ id: eventBookings.id })
   )
   await ctx.db.update(invites).set({ state: 'accepted' }).where(inviteTo(event, userId))
-  await rescoreEvents(ctx, [event.title], userId)
+  await rescoreGuests(ctx, eq(eventBookings.id, id), [event.title])
   diaryChanged(ctx, userId)
   return eventDiary.read(ctx, id)
 }
@@ -92,7 +92,7 @@ async function release(ctx: Context, event: EventRow, userId: string): Promise<E
     .update(invites)
     .set({ state: 'declined' })
     .where(and(inviteTo(event, userId), eq(invites.state, 'accepted')))
-  await rescoreEvents(ctx, [event.title], userId)
+  await rescoreGuests(ctx, eq(eventBookings.id, booking.id), [event.title])
   await acknowledgeChange(ctx, userId, booking.id)
   return eventDiary.read(ctx, booking.id)
 }

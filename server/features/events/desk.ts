@@ -20,7 +20,7 @@ import { notify } from '@/server/features/notifications/service'
 import { isConfirmed, lockOpenEvent, readEvent } from './catalog'
 import type { EventRow } from './catalog'
 import { eventDiary } from './diary'
-import { rescoreEvents } from './suggestions'
+import { rescoreGuests, scoreEvent } from './suggestions'
 import { retireEvent } from './sweep'
 
 const bookingsOf = (ctx: Context, id: string): Promise<EventBooking[]> =>
@@ -33,7 +33,7 @@ export async function addEvent(
   enforce(startProblem(values.start, ctx.now, ctx.building.timeZone), 'start')
   enforce(endProblem(values, ctx.now), 'end')
   const { id } = only(await ctx.db.insert(events).values(values).returning())
-  await rescoreEvents(ctx, [values.title])
+  await scoreEvent(ctx, id, [values.title])
   publish(ctx, 'everyone', { type: 'community.changed' })
   return readEvent(ctx, id)
 }
@@ -93,7 +93,9 @@ export async function changeEvent(
     .from(invites)
     .where(and(eq(invites.eventId, id), eq(invites.state, 'sent')))
   for (const { toUserId } of unanswered) diaryChanged(ctx, toUserId)
-  await rescoreEvents(ctx, [before.title, values.title])
+  const titles = [before.title, values.title]
+  if (values.title !== before.title) await scoreEvent(ctx, id, titles)
+  await rescoreGuests(ctx, eq(eventBookings.eventId, id), titles)
   return readEvent(ctx, id)
 }
 
@@ -114,6 +116,6 @@ export async function cancelEvent(
     .set({ cancelReason: reason, booked: 0, current: false })
     .where(eq(events.id, id))
   await retireEvent(ctx, id)
-  await rescoreEvents(ctx, [title])
+  await rescoreGuests(ctx, eq(eventBookings.eventId, id), [title])
   return readEvent(ctx, id)
 }

@@ -1,11 +1,12 @@
 import { and, between, lt, sql } from 'drizzle-orm'
+import type { SQL } from 'drizzle-orm'
 
 import { eventBookings, events } from '@/db/schema/events'
 import { eventIcons } from '@/domain/rules/events'
 import { addMinutes, MINUTES_PER_DAY } from '@/domain/rules/time'
 import type { Context } from '@/server/core/context'
 import { viewer } from '@/server/features/diary/service'
-import { rescore } from '@/server/features/recommendations/service'
+import { rescoreMany } from '@/server/features/recommendations/service'
 import type { SuggestionSource } from '@/server/features/recommendations/service'
 
 const AHEAD_DAYS = 14
@@ -49,18 +50,21 @@ export const eventSuggestions: SuggestionSource = {
   }
 }
 
-/** Rescores the current events with these titles, for `userId` or for everyone who ever booked one. */
-export async function rescoreEvents(
-  ctx: Context,
-  titles: string[],
-  userId?: string
-): Promise<void> {
-  const named = sql`${sameTitle} in ${titles.map((title) => sql`lower(${title})`)}`
-  const people = userId
-    ? sql`select ${userId}::uuid as user_id`
-    : sql`select distinct user_id from ${eventBookings} where event_id in (select id from ${events} where ${named})`
-  const { rows } = await ctx.db.execute<{ user_id: string; id: string }>(
-    sql`select user_id, id from (${people}) people, ${events} where ${events.current} and ${named} order by user_id, id`
+const isTitled = (titles: string[]): SQL =>
+  sql`${sameTitle} in ${titles.map((title) => sql`lower(${title})`)}`
+
+/** Scores an event that is new to its title, for everyone who has booked any of `titles`. */
+export const scoreEvent = (ctx: Context, id: string, titles: string[]): Promise<void> =>
+  rescoreMany(
+    ctx,
+    eventSuggestions,
+    sql`select distinct user_id, ${id}::uuid as ref_id from ${eventBookings} where event_id in (select id from ${events} where ${isTitled(titles)})`
   )
-  for (const row of rows) await rescore(ctx, eventSuggestions, row.user_id, row.id)
-}
+
+/** Rescores the current events with these titles, for the guests whose `bookings` changed. */
+export const rescoreGuests = (ctx: Context, bookings: SQL, titles: string[]): Promise<void> =>
+  rescoreMany(
+    ctx,
+    eventSuggestions,
+    sql`select user_id, ${events.id} as ref_id from ${eventBookings}, ${events} where ${bookings} and ${events.current} and ${isTitled(titles)}`
+  )

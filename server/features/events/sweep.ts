@@ -3,7 +3,7 @@ import { and, eq, lte, sql } from 'drizzle-orm'
 import { eventBookings, events, invites } from '@/db/schema/events'
 import { transaction } from '@/server/core/context'
 import type { Context } from '@/server/core/context'
-import { diaryChanged, remind } from '@/server/features/diary/service'
+import { diaryChanged, sendReminders } from '@/server/features/diary/service'
 import { forgetScores } from '@/server/features/recommendations/service'
 
 import { eventDiary } from './diary'
@@ -28,16 +28,7 @@ async function retireEnded(ctx: Context): Promise<void> {
   for (const { id } of ended) await retireEvent(ctx, id)
 }
 
-async function remindGuests(ctx: Context): Promise<void> {
-  const due = await ctx.db
-    .update(eventBookings)
-    .set({ remindAt: null })
-    .where(lte(eventBookings.remindAt, ctx.now))
-    .returning({ id: eventBookings.id })
-  for (const { id } of due) await remind(ctx, await eventDiary.read(ctx, id))
-}
-
 export async function sweepEvents(ctx: Context): Promise<void> {
-  await transaction(ctx, remindGuests)
+  await sendReminders(ctx, eventBookings, eventDiary)
   await transaction(ctx, retireEnded)
 }

@@ -43,6 +43,23 @@ test('a push is retried under one id, and a dead token is dropped', async () => 
   })
 })
 
+test('a push whose process died while sending is taken up when its lease ends', async () => {
+  const { calls, tell } = await setUp(() => ({ status: 'sent' }))
+  await tell()
+  const [{ name }] = await server.db.select().from(jobs)
+  await new Promise((claimed) => {
+    const neverFinishing = { name, maxAttempts: 1, run: () => new Promise(claimed) }
+    void runDueJobs({ ...server.runtime, features: [{ jobs: [neverFinishing] }] })
+  })
+
+  await runDueJobs(server.runtime)
+  expect(calls).toEqual([])
+  server.clock.advance(1)
+  await runDueJobs(server.runtime)
+  expect(calls).toMatchObject([{ data: { title: 'A parcel' } }])
+  expect(await server.db.select().from(jobs)).toEqual([])
+})
+
 test('nothing is pushed without a device, once withdrawn, or after signing out', async () => {
   const { calls, me, tell } = await setUp(() => ({ status: 'sent' }))
   await tell((await server.as('tenant')).user.id)

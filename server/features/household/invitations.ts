@@ -12,7 +12,7 @@ import type { ActorContext, Context, HouseholdContext } from '@/server/core/cont
 import { publish } from '@/server/core/events'
 import { limitRate } from '@/server/core/rateLimit'
 import { enforce, found, Refusal } from '@/server/core/refusal'
-import { parseContact } from '@/server/features/auth/service'
+import { reachableContact } from '@/server/features/auth/service'
 import { notify } from '@/server/features/notifications/service'
 import { changeUser, readUser } from '@/server/features/people/service'
 
@@ -61,12 +61,7 @@ export async function invite(
   const entry = await entryToChange(ctx, id)
   enforce(!canBeMember(entry.kind) && 'Only family and kids can be members.')
   if (entry.userId) throw new Refusal('conflict', `${entry.name} is already a member.`)
-  const { channel, target } = parseContact(typed, ctx.building.phoneCountry, 'target')
-  enforce(
-    !ctx.ports.codeSender.channels.includes(channel) &&
-      `This building cannot send sign-in codes by ${channel}.`,
-    'target'
-  )
+  const { target } = reachableContact(ctx, typed, 'target')
   enforce(
     [actor.email, actor.phone].includes(target) && 'That is your own. Enter theirs.',
     'target'

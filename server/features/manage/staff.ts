@@ -10,7 +10,7 @@ import { publish } from '@/server/core/events'
 import { paging } from '@/server/core/paging'
 import type { Page } from '@/server/core/paging'
 import { enforce, found, Refusal } from '@/server/core/refusal'
-import { endSessions, parseContact } from '@/server/features/auth/service'
+import { endSessions, reachableContact } from '@/server/features/auth/service'
 import { changeUser, findOrAddUser, selectUsers } from '@/server/features/people/service'
 
 const MANAGE = 'manage'
@@ -58,12 +58,7 @@ export async function addStaff(
   ctx: ActorContext,
   { name, canManage, ...typed }: StaffInput
 ): Promise<User> {
-  const contact = parseContact(typed.contact, ctx.building.phoneCountry, 'contact')
-  enforce(
-    !ctx.ports.codeSender.channels.includes(contact.channel) &&
-      `This building cannot send sign-in codes by ${contact.channel}.`,
-    'contact'
-  )
+  const contact = reachableContact(ctx, typed.contact, 'contact')
   await beginChange(ctx)
   const id = await findOrAddUser(ctx, contact)
   const [account] = await ctx.db.select().from(users).where(eq(users.id, id)).for('no key update')

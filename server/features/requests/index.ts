@@ -1,36 +1,17 @@
-import { and, eq, inArray, lte, ne } from 'drizzle-orm'
+import { eq } from 'drizzle-orm'
 
 import { serviceRequests } from '@/db/schema/requests'
 import { requestContract } from '@/domain/contracts/requests'
 import { rangeFrom } from '@/domain/rules/slots'
-import { transaction } from '@/server/core/context'
-import type { Context } from '@/server/core/context'
 import type { Feature } from '@/server/core/feature'
 import { dayGrid, slotAgain } from '@/server/features/availability/service'
-import { remind } from '@/server/features/diary/service'
+import { eraseNotes, sendReminders } from '@/server/features/diary/service'
 import { implement } from '@/server/http/handlers'
 
 import { bookService, previewSeries } from './booking'
 import { activeServices, asBookable, readService } from './catalog'
 import { requestDiary } from './diary'
 import { cancelRequest, cancelUnstartedRequests, moveRequest, restoreRequests } from './service'
-
-async function sendReminders(ctx: Context): Promise<void> {
-  const due = await ctx.db
-    .update(serviceRequests)
-    .set({ remindAt: null })
-    .where(lte(serviceRequests.remindAt, ctx.now))
-    .returning({ id: serviceRequests.id })
-  if (due.length === 0) return
-  for (const item of await requestDiary.select(
-    ctx,
-    inArray(
-      serviceRequests.id,
-      due.map(({ id }) => id)
-    )
-  ))
-    await remind(ctx, item)
-}
 
 export const requestsFeature: Feature = {
   routes: implement(requestContract, {
@@ -61,11 +42,7 @@ export const requestsFeature: Feature = {
       items: await restoreRequests(ctx, body.ids)
     })
   }),
-  sweep: (ctx) => transaction(ctx, sendReminders),
+  sweep: (ctx) => sendReminders(ctx, serviceRequests, requestDiary),
   userLeft: (ctx, user) => cancelUnstartedRequests(ctx, eq(serviceRequests.userId, user.id), null),
-  userErased: async (ctx, user) =>
-    void (await ctx.db
-      .update(serviceRequests)
-      .set({ notes: '' })
-      .where(and(eq(serviceRequests.userId, user.id), ne(serviceRequests.notes, ''))))
+  userErased: (ctx, user) => eraseNotes(ctx, serviceRequests, user.id)
 }

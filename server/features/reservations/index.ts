@@ -1,9 +1,10 @@
-import { and, eq, isNull, ne } from 'drizzle-orm'
+import { and, eq, isNull } from 'drizzle-orm'
 
 import { reservations } from '@/db/schema/reservations'
 import { reservationContract } from '@/domain/contracts/reservations'
 import type { Feature } from '@/server/core/feature'
 import { dayGrid, slotAgain } from '@/server/features/availability/service'
+import { eraseNotes } from '@/server/features/diary/service'
 import { implement } from '@/server/http/handlers'
 
 import { activeAmenities, asBookable, readAmenity } from './amenities'
@@ -44,9 +45,5 @@ export const reservationsFeature: Feature = {
   }),
   sweep: sweepReservations,
   userLeft: (ctx, user) => cancelUpcomingReservations(ctx, eq(reservations.userId, user.id), null),
-  userErased: async (ctx, user) =>
-    void (await ctx.db
-      .update(reservations)
-      .set({ notes: '' })
-      .where(and(eq(reservations.userId, user.id), ne(reservations.notes, ''))))
+  userErased: (ctx, user) => eraseNotes(ctx, reservations, user.id)
 }

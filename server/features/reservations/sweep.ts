@@ -1,30 +1,13 @@
-import { and, inArray, lte, sql } from 'drizzle-orm'
+import { and, lte, sql } from 'drizzle-orm'
 
 import { reservations } from '@/db/schema/reservations'
 import { totalOf } from '@/domain/rules/money'
 import { transaction } from '@/server/core/context'
 import type { Context } from '@/server/core/context'
-import { remind } from '@/server/features/diary/service'
+import { sendReminders } from '@/server/features/diary/service'
 import { chargeHousehold } from '@/server/features/people/service'
 
 import { reservationDiary } from './diary'
-
-async function sendReminders(ctx: Context): Promise<void> {
-  const due = await ctx.db
-    .update(reservations)
-    .set({ remindAt: null })
-    .where(lte(reservations.remindAt, ctx.now))
-    .returning({ id: reservations.id })
-  if (due.length === 0) return
-  for (const item of await reservationDiary.select(
-    ctx,
-    inArray(
-      reservations.id,
-      due.map(({ id }) => id)
-    )
-  ))
-    await remind(ctx, item)
-}
 
 async function chargeCatering(ctx: Context): Promise<void> {
   const ended = await ctx.db
@@ -45,6 +28,6 @@ async function chargeCatering(ctx: Context): Promise<void> {
 }
 
 export async function sweepReservations(ctx: Context): Promise<void> {
-  await transaction(ctx, sendReminders)
+  await sendReminders(ctx, reservations, reservationDiary)
   await transaction(ctx, chargeCatering)
 }
