@@ -4,6 +4,7 @@ import type { ComponentType, ReactElement } from 'react'
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 
+import { backButton } from '@/components/common/backButton'
 import { colors } from '@/constants/theme'
 import { deviceNotifications } from '@/lib/device/notifications'
 import { navigation, openLink, setLinks } from '@/lib/navigation'
@@ -35,6 +36,7 @@ const theme = {
 const stackOptions = {
   headerTitleAlign: 'center',
   headerBackButtonDisplayMode: 'minimal',
+  headerLeft: backButton,
   headerTintColor: colors.slate,
   headerTitleStyle: { fontFamily: 'System', fontWeight: '600' }
 } as const

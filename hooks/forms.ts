@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react'
 
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
-import { get, useForm } from 'react-hook-form'
+import { useForm } from 'react-hook-form'
 import type { DefaultValues, FieldValues, Path, UseFormReturn } from 'react-hook-form'
 import type { z } from 'zod'
 
@@ -11,16 +11,22 @@ import { refresh } from '@/lib/cache'
 import { haptics } from '@/lib/device/haptics'
 import { confirm } from '@/lib/dialog'
 
-export type Form<Values extends FieldValues, Parsed = Values> = UseFormReturn<
-  Values,
-  unknown,
-  Parsed
-> & {
+export type Submission = {
   submit: () => void
   busy: boolean
   /** The latest refusal or failure, to show beside the form's action. */
   problem: string | undefined
 }
+
+export type Form<Values extends FieldValues, Parsed = Values> = UseFormReturn<
+  Values,
+  unknown,
+  Parsed
+> &
+  Submission & {
+    /** The fields on screen, which can show a refusal themselves. */
+    shownFields: Set<string>
+  }
 
 type Options<Values extends FieldValues, Parsed, Result> = {
   /** The contract's own schema, so the form and the server agree. */
@@ -45,6 +51,7 @@ export function useSubmit<Values extends FieldValues, Parsed extends FieldValues
   const { isDirty, isSubmitting } = form.formState
   const [problem, setProblem] = useState<string>()
   const [saved, setSaved] = useState<{ result: Result }>()
+  const [shownFields] = useState(() => new Set<string>())
   const reported = useRef(saved)
   const navigation = useNavigation()
 
@@ -72,8 +79,7 @@ export function useSubmit<Values extends FieldValues, Parsed extends FieldValues
     } catch (error) {
       haptics.fail()
       const field = error instanceof ApiError ? error.field : undefined
-      const isShown = field && get(form.control._fields, field)
-      if (isShown)
+      if (field && shownFields.has(field))
         form.setError(field as Path<Values>, { message: messageOf(error) }, { shouldFocus: true })
       else setProblem(messageOf(error))
     }
@@ -85,5 +91,5 @@ export function useSubmit<Values extends FieldValues, Parsed extends FieldValues
     if (!isSubmitting) void form.handleSubmit(save, () => setProblem('Check the marked fields.'))()
   }
 
-  return { ...form, submit, busy: isSubmitting, problem }
+  return { ...form, submit, busy: isSubmitting, problem, shownFields }
 }

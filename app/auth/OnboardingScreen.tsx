@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react'
 
 import { Welcome } from '@/components/auth/Welcome'
-import { Button } from '@/components/common/Button'
 import { FormChips, FormField } from '@/components/common/FormField'
+import { FormScreen } from '@/components/common/FormScreen'
 import { Notice } from '@/components/common/Notice'
-import { Screen } from '@/components/common/Screen'
 import { Invitations } from '@/components/household/Invitations'
 import { PendingAccountActions } from '@/components/household/PendingAccountActions'
 import { onboardingInput } from '@/domain/contracts/auth'
@@ -24,11 +23,7 @@ export function OnboardingScreen(): ReactElement {
     send: askToJoin
   })
   return (
-    <Screen
-      problem={form.problem}
-      footer={
-        <Button label="Ask to join" busyLabel="Sending…" busy={form.busy} onPress={form.submit} />
-      }>
+    <FormScreen form={form} action="Ask to join" busyLabel="Sending…">
       <Welcome
         title="Tell us who you are"
         detail={`The front desk at ${building.name} will link you to your unit.`}
@@ -55,6 +50,6 @@ export function OnboardingScreen(): ReactElement {
       />
       <FormChips form={form} name="role" label="You are a" options={roles} />
       <PendingAccountActions />
-    </Screen>
+    </FormScreen>
   )
 }

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react'
 
-import { Button } from '@/components/common/Button'
-import { EmptyState } from '@/components/common/EmptyState'
+import { DeadEnd } from '@/components/common/DeadEnd'
 import { Unloaded } from '@/components/common/ReadState'
 import { Screen } from '@/components/common/Screen'
 import type { Read } from '@/hooks/queries'
-import { goBack } from '@/lib/navigation'
 
 export const Awaiting = ({ read }: { read: Read<unknown> }): ReactElement => (
   <Screen>
@@ -26,12 +24,11 @@ export function Found<Item extends { id: string }>({
   if (item) return children(item)
   return (
     <Screen>
-      <EmptyState
-        icon="calendar-clear-outline"
+      <DeadEnd
+        kind="missing"
         title="No longer offered"
-        detail="The building has taken this off its list. The front desk can say more.">
-        <Button label="Go back" look="secondary" onPress={goBack} />
-      </EmptyState>
+        detail="The building has taken this off its list. The front desk can say more."
+      />
     </Screen>
   )
 }

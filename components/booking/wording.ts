@@ -3,7 +3,13 @@ import type { Amenity } from '@/domain/contracts/reservations'
 import { formatMoney } from '@/domain/rules/money'
 import { dateIn } from '@/domain/rules/time'
 import type { Instant } from '@/domain/rules/time'
-import { countOf, formatMinute, formatShortDate, joinParts } from '@/domain/rules/wording'
+import {
+  countOf,
+  formatHours,
+  formatShortDate,
+  joinParts,
+  sentenceCase
+} from '@/domain/rules/wording'
 import type { Viewpoint } from '@/utils/when'
 
 /** "30 min", "1 h", "1 h 30 min" */
@@ -18,13 +24,8 @@ export const shortDateOf = (instant: Instant, view: Viewpoint): string =>
 export const serviceTerms = ({ price, durationMin }: Service, view: Viewpoint): string =>
   joinParts(price > 0 ? formatMoney(price, view) : 'Free', formatLength(durationMin))
 
-export function amenityTerms(
-  { openHour, closeHour, type, capacity }: Amenity,
-  { locale }: Viewpoint
-): string {
-  const closes = closeHour === 24 ? 'midnight' : formatMinute(closeHour * 60, locale)
-  return joinParts(
-    `${formatMinute(openHour * 60, locale)} to ${closes}`,
+export const amenityTerms = ({ type, capacity, ...hours }: Amenity, view: Viewpoint): string =>
+  joinParts(
+    sentenceCase(formatHours(hours, view)),
     type === 'cinema' ? countOf(capacity, 'seat') : capacity > 1 && `Up to ${capacity} people`
   )
-}

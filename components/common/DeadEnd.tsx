@@ -11,7 +11,7 @@ const looks = {
   missing: { icon: 'search-outline', title: 'Not found' }
 } as const
 
-type Props = { kind: keyof typeof looks; detail: string }
+type Props = { kind: keyof typeof looks; title?: string; detail: string }
 
 /** The dead end that a read's error is, if asking again cannot help. */
 export function deadEndOf(error: Error | null): Props | undefined {
@@ -23,9 +23,9 @@ export function deadEndOf(error: Error | null): Props | undefined {
   return undefined
 }
 
-export function DeadEnd({ kind, detail }: Props): ReactElement {
+export function DeadEnd({ kind, ...words }: Props): ReactElement {
   return (
-    <EmptyState {...looks[kind]} detail={detail}>
+    <EmptyState {...looks[kind]} {...words}>
       {navigation.isReady() && navigation.canGoBack() && (
         <Button label="Go back" look="secondary" onPress={goBack} />
       )}

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react'
+import { useEffect } from 'react'
+import type { ComponentProps, ReactElement } from 'react'
 
 import { useController } from 'react-hook-form'
-import type { FieldValues, Path } from 'react-hook-form'
+import type { FieldValues, Path, UseControllerReturn } from 'react-hook-form'
 
 import type { Form } from '@/hooks/forms'
 
@@ -13,6 +14,17 @@ import type { FieldProps } from './Field'
 
 type Bound<Values extends FieldValues, Parsed> = { form: Form<Values, Parsed>; name: Path<Values> }
 
+function useShownField<Values extends FieldValues, Parsed>({
+  form: { control, shownFields },
+  name
+}: Bound<Values, Parsed>): UseControllerReturn<Values> {
+  useEffect(() => {
+    shownFields.add(name)
+    return () => void shownFields.delete(name)
+  }, [shownFields, name])
+  return useController({ control, name })
+}
+
 /** The `value`, `onChange` and `error` of a form's field, for any control. */
 export function useBinding<Values extends FieldValues, Parsed>({
   form,
@@ -22,7 +34,7 @@ export function useBinding<Values extends FieldValues, Parsed>({
   onChange: (value: unknown) => void
   error: string | undefined
 } {
-  const { field, fieldState } = useController({ control: form.control, name })
+  const { field, fieldState } = useShownField({ form, name })
   return { value: field.value as never, onChange: field.onChange, error: fieldState.error?.message }
 }
 
@@ -34,7 +46,7 @@ export function FormField<Values extends FieldValues, Parsed>({
   const {
     field: { ref, value, onChange },
     fieldState
-  } = useController({ control: form.control, name })
+  } = useShownField({ form, name })
   return (
     <Field
       ref={ref}
@@ -63,11 +75,7 @@ export function FormDate<Values extends FieldValues, Parsed>({
   form,
   name,
   ...props
-}: Bound<Values, Parsed> & {
-  label: string
-  mode?: 'date' | 'time'
-  min?: string
-  max?: string
-}): ReactElement {
+}: Bound<Values, Parsed> &
+  Pick<ComponentProps<typeof DateField>, 'label' | 'mode' | 'min' | 'max'>): ReactElement {
   return <DateField {...props} {...useBinding({ form, name })} />
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native'
 
 import { z } from 'zod'
 
+import { FormDialog } from '@/components/common/FormDialog'
 import { FormChips, useBinding } from '@/components/common/FormField'
 import { Labelled } from '@/components/common/Labelled'
 import type { User } from '@/domain/contracts/auth'
@@ -14,7 +15,6 @@ import { useSubmit } from '@/hooks/forms'
 import { toast } from '@/lib/toast'
 
 import { CheckRow } from './CheckRow'
-import { FormDialog } from './FormDialog'
 import { UnitPicker } from './UnitPicker'
 import { useUnitField } from './useUnitField'
 

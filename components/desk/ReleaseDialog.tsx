@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 
+import { FormDialog } from '@/components/common/FormDialog'
 import { Notice } from '@/components/common/Notice'
 import { releaseInput } from '@/domain/contracts/parcels'
 import type { Parcel } from '@/domain/contracts/parcels'
@@ -9,7 +10,6 @@ import { useSubmit } from '@/hooks/forms'
 import { toast } from '@/lib/toast'
 
 import { parcelName } from './DeskParcelRow'
-import { FormDialog } from './FormDialog'
 import { SuggestedField } from './SuggestedField'
 
 type Props = {

@@ -12,16 +12,10 @@ import { Row } from '@/components/common/Row'
 import { Screen } from '@/components/common/Screen'
 import { Text } from '@/components/common/Text'
 import type { Venue } from '@/domain/contracts/venues'
-import {
-  formatHours,
-  orderTimeProblem,
-  orderTimes,
-  PRE_ORDER_DAYS,
-  PREP_MINUTES
-} from '@/domain/rules/orders'
+import { orderTimeProblem, orderTimes, PRE_ORDER_DAYS, PREP_MINUTES } from '@/domain/rules/orders'
 import { addDays, dateIn } from '@/domain/rules/time'
 import type { Instant } from '@/domain/rules/time'
-import { formatTime } from '@/domain/rules/wording'
+import { formatHours, formatTime } from '@/domain/rules/wording'
 import { answer } from '@/hooks/cart'
 import type { Cart } from '@/hooks/cart'
 import { useViewpoint } from '@/hooks/clock'

@@ -1,9 +1,9 @@
 import type { Order } from '@/domain/contracts/dining'
 import type { Venue } from '@/domain/contracts/venues'
 import { formatMoney } from '@/domain/rules/money'
-import { formatHours, isOpenAt } from '@/domain/rules/orders'
+import { isOpenAt } from '@/domain/rules/orders'
 import type { OrderMode } from '@/domain/rules/orders'
-import { joinParts } from '@/domain/rules/wording'
+import { formatHours, joinParts } from '@/domain/rules/wording'
 import type { Viewpoint } from '@/utils/when'
 
 export const modeLabels: Record<OrderMode, string> = {

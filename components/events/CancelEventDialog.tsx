@@ -1,11 +1,7 @@
 import type { ReactElement } from 'react'
 
-import { View } from 'react-native'
-
-import { Button } from '@/components/common/Button'
-import { Dialog } from '@/components/common/Dialog'
+import { FormDialog } from '@/components/common/FormDialog'
 import { FormField } from '@/components/common/FormField'
-import { Problem } from '@/components/common/Labelled'
 import { cancelEventInput } from '@/domain/contracts/eventBookings'
 import type { ListedEvent } from '@/domain/contracts/eventBookings'
 import { cancelEvent } from '@/hooks/events'
@@ -25,22 +21,16 @@ export function CancelEventDialog({
     onDone: onClose
   })
   return (
-    <Dialog
+    <FormDialog
       title={`Cancel ${event.title}?`}
       message="Everyone who has booked is told why. This cannot be undone."
       closeLabel="Keep it"
+      action="Cancel event"
+      busyLabel="Cancelling…"
+      look="danger"
+      form={form}
       onClose={onClose}>
-      <View className="gap-3">
-        <FormField form={form} name="reason" label="Reason" />
-        <Problem message={form.problem} />
-        <Button
-          look="danger"
-          label="Cancel event"
-          busyLabel="Cancelling…"
-          busy={form.busy}
-          onPress={form.submit}
-        />
-      </View>
-    </Dialog>
+      <FormField form={form} name="reason" label="Reason" />
+    </FormDialog>
   )
 }

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react'
 
-import { Button } from '@/components/common/Button'
 import { Field } from '@/components/common/Field'
 import { FormChips, FormField, useBinding } from '@/components/common/FormField'
+import { FormScreen } from '@/components/common/FormScreen'
 import { MomentField, momentIn, toMoment } from '@/components/common/MomentField'
-import { Screen } from '@/components/common/Screen'
 import { eventInput } from '@/domain/contracts/eventBookings'
 import type { ListedEvent } from '@/domain/contracts/eventBookings'
 import { eventKindLabels, eventKinds } from '@/domain/rules/events'
@@ -56,9 +55,7 @@ export function EventForm({ event }: { event?: ListedEvent }): ReactElement {
   }
 
   return (
-    <Screen
-      problem={form.problem}
-      footer={<Button label="Save" busyLabel="Saving…" busy={form.busy} onPress={form.submit} />}>
+    <FormScreen form={form}>
       <FormField form={form} name="title" label="Title" />
       <FormChips form={form} name="kind" label="Kind" options={kinds} />
       <FormField form={form} name="place" label="Where (optional)" icon="location-outline" />
@@ -82,6 +79,6 @@ export function EventForm({ event }: { event?: ListedEvent }): ReactElement {
           hint="Sent to everyone who has booked."
         />
       )}
-    </Screen>
+    </FormScreen>
   )
 }

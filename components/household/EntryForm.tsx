@@ -3,10 +3,9 @@ import type { ReactElement } from 'react'
 
 import { useNavigation } from '@react-navigation/native'
 
-import { Button } from '@/components/common/Button'
 import { Field } from '@/components/common/Field'
 import { FormField, useBinding } from '@/components/common/FormField'
-import { Screen } from '@/components/common/Screen'
+import { FormScreen } from '@/components/common/FormScreen'
 import { entryInput } from '@/domain/contracts/household'
 import type { EntryKind, HouseholdEntry } from '@/domain/contracts/household'
 import { canBeMember, detailOf } from '@/domain/rules/household'
@@ -55,9 +54,7 @@ export function EntryForm({
   useEffect(() => navigation.setOptions({ title }), [navigation, title])
 
   return (
-    <Screen
-      problem={form.problem}
-      footer={<Button label="Save" busyLabel="Saving…" busy={form.busy} onPress={form.submit} />}>
+    <FormScreen form={form}>
       <FormField
         form={form}
         name="name"
@@ -79,6 +76,6 @@ export function EntryForm({
       )}
       {entry && canBeMember(kind) && <Membership entry={entry} />}
       {entry && <DeleteEntryButton entry={entry} onDeleted={() => form.reset()} />}
-    </Screen>
+    </FormScreen>
   )
 }

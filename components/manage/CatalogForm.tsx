@@ -6,9 +6,8 @@ import { View } from 'react-native'
 import type { DefaultValues } from 'react-hook-form'
 import type { z } from 'zod'
 
-import { Button } from '@/components/common/Button'
 import { FormField } from '@/components/common/FormField'
-import { Screen } from '@/components/common/Screen'
+import { FormScreen } from '@/components/common/FormScreen'
 import type { AmenityInput, Cancellation, ServiceInput } from '@/domain/contracts/manage'
 import { useSubmit } from '@/hooks/forms'
 import type { Form } from '@/hooks/forms'
@@ -56,9 +55,7 @@ export function CatalogForm<Input extends Shared>({
   const form = useSubmit({ schema, defaults, send, onDone: goBack })
   const shared = form as unknown as Form<Shared>
   return (
-    <Screen
-      problem={form.problem}
-      footer={<Button label="Save" busyLabel="Saving…" busy={form.busy} onPress={form.submit} />}>
+    <FormScreen form={form}>
       <FormField form={shared} name="name" label="Name" />
       {id ? (
         <FormSwitch
@@ -76,6 +73,6 @@ export function CatalogForm<Input extends Shared>({
       <FormIcon form={shared} name="icon" label="Picture" />
       <FormField form={shared} name="description" label="Description (optional)" multiline />
       {question && <CancellationDialog {...question} />}
-    </Screen>
+    </FormScreen>
   )
 }

@@ -6,7 +6,7 @@ import { Row } from '@/components/common/Row'
 import { outlined } from '@/constants/icons'
 import type { Service } from '@/domain/contracts/requests'
 import type { Amenity } from '@/domain/contracts/reservations'
-import { formatMinute, joinParts } from '@/domain/rules/wording'
+import { formatHours, joinParts, sentenceCase } from '@/domain/rules/wording'
 import type { PagedRead } from '@/hooks/queries'
 import { useAccount } from '@/hooks/session'
 import { go } from '@/lib/navigation'
@@ -26,9 +26,7 @@ export function CatalogList<Entry extends Amenity | Service>({
   whenEmpty,
   detailOf
 }: Props<Entry>): ReactElement {
-  const { locale } = useAccount().building
-  const hoursOf = ({ openHour, closeHour }: Entry): string =>
-    [openHour, closeHour].map((hour) => formatMinute(hour * 60, locale)).join(' to ')
+  const { building } = useAccount()
   return (
     <ListScreen
       list={list}
@@ -38,7 +36,7 @@ export function CatalogList<Entry extends Amenity | Service>({
         <Row
           icon={outlined(entry.icon)}
           title={entry.name}
-          detail={joinParts(hoursOf(entry), detailOf(entry))}
+          detail={joinParts(sentenceCase(formatHours(entry, building)), detailOf(entry))}
           tag={entry.active ? undefined : 'Retired'}
           onPress={() => go(editor, { id: entry.id })}
         />

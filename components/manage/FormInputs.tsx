@@ -15,7 +15,7 @@ import { Stepper } from '@/components/common/Stepper'
 import { Touch } from '@/components/common/Touch'
 import { outlined } from '@/constants/icons'
 import { catalogIcons } from '@/domain/contracts/vocabulary'
-import { formatMinute } from '@/domain/rules/wording'
+import { formatHour } from '@/domain/rules/wording'
 import type { Form } from '@/hooks/forms'
 import { useAccount } from '@/hooks/session'
 
@@ -63,7 +63,7 @@ export function FormHour<Values extends FieldValues, Parsed>({
     <Labelled error={error}>
       <Row
         title={label}
-        detail={formatMinute(value * 60, locale)}
+        detail={formatHour(value, locale)}
         trailing={<Stepper label={label} value={value} onChange={onChange} min={min} max={max} />}
       />
     </Labelled>

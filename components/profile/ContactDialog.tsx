@@ -3,14 +3,13 @@ import type { ReactElement } from 'react'
 
 import { contactField } from '@/components/auth/contactField'
 import { CodeField } from '@/components/common/CodeField'
+import { FormDialog } from '@/components/common/FormDialog'
 import { FormField, useBinding } from '@/components/common/FormField'
 import type { CodeChannel } from '@/domain/contracts/auth'
 import { contactInput } from '@/domain/contracts/household'
 import { contactChangeInput } from '@/domain/contracts/profile'
 import { useSubmit } from '@/hooks/forms'
 import { changeContact, requestContactCode } from '@/hooks/profile'
-
-import { FormDialog } from './FormDialog'
 
 type Props = { channel: CodeChannel; onClose: () => void }
 

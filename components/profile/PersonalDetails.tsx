@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 
 import { View } from 'react-native'
 
+import { FormDialog } from '@/components/common/FormDialog'
 import { FormField } from '@/components/common/FormField'
 import { Row } from '@/components/common/Row'
 import { nameInput } from '@/domain/contracts/profile'
@@ -12,7 +13,6 @@ import { editProfile } from '@/hooks/profile'
 import { useAccount } from '@/hooks/session'
 
 import { ContactDialog } from './ContactDialog'
-import { FormDialog } from './FormDialog'
 
 const contacts = [
   { channel: 'email', title: 'Email', icon: 'mail-outline', none: 'Add an email' },

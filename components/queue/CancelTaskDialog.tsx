@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
 
 import { staffReason } from '@/components/booking/staffReason'
+import { FormDialog } from '@/components/common/FormDialog'
 import { FormField } from '@/components/common/FormField'
-import { FormDialog } from '@/components/desk/FormDialog'
 import type { Task } from '@/domain/contracts/queue'
 import { joinParts } from '@/domain/rules/wording'
 import { useViewpoint } from '@/hooks/clock'

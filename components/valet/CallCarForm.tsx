@@ -5,9 +5,9 @@ import { View } from 'react-native'
 import { useWatch } from 'react-hook-form'
 import { z } from 'zod'
 
-import { Button } from '@/components/common/Button'
 import { ChipGroup } from '@/components/common/ChipGroup'
 import { FormChips, FormDate, FormField, useBinding } from '@/components/common/FormField'
+import { FormScreen } from '@/components/common/FormScreen'
 import { Screen } from '@/components/common/Screen'
 import { Text } from '@/components/common/Text'
 import { plainDate } from '@/domain/contracts/fields'
@@ -77,11 +77,7 @@ export function CallCarForm({
       </Screen>
     )
   return (
-    <Screen
-      problem={form.problem}
-      footer={
-        <Button label="Ask the valet" busyLabel="Sending…" busy={form.busy} onPress={form.submit} />
-      }>
+    <FormScreen form={form} action="Ask the valet" busyLabel="Sending…">
       {children}
       <FormChips
         form={form}
@@ -121,6 +117,6 @@ export function CallCarForm({
           />
         </>
       )}
-    </Screen>
+    </FormScreen>
   )
 }

@@ -1,8 +1,8 @@
 import { daySlots } from './slots'
 import { addMinutes, dateIn, daysBetween, instantAt, wallClock } from './time'
 import type { Instant, PlainDate } from './time'
-import { formatMinute } from './wording'
-import type { Place } from './wording'
+import { formatHours } from './wording'
+import type { Hours, Place } from './wording'
 
 export const orderModes = ['dine_in', 'pickup', 'delivery'] as const
 export const orderStatuses = ['placed', 'preparing', 'ready', 'delivered', 'cancelled'] as const
@@ -16,8 +16,6 @@ export const PREP_MINUTES = 20
 export const PRE_ORDER_DAYS = 7
 export const MAX_QUANTITY = 20
 const TIME_STEP_MINUTES = 15
-
-type Hours = { openHour: number; closeHour: number }
 
 /** The steps that the kitchen may take next. Cancelling is apart, since it needs a reason. */
 export const nextOrderStatuses: Record<OrderStatus, OrderStatus[]> = {
@@ -35,11 +33,6 @@ export const mayChargeUnit = (role: string): boolean => role === 'resident' || r
 
 export const feeFor = (mode: OrderMode | undefined, venue: { deliveryFee: number }): number =>
   mode === 'delivery' ? venue.deliveryFee : 0
-
-export const formatHours = ({ openHour, closeHour }: Hours, { locale }: Place): string =>
-  closeHour - openHour === 24
-    ? 'all day'
-    : `${formatMinute(openHour * 60, locale)} to ${formatMinute(closeHour * 60, locale)}`
 
 export function isOpenAt(venue: Hours, instant: Instant, zone: string): boolean {
   const date = dateIn(instant, zone)

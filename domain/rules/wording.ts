@@ -3,6 +3,7 @@ import { wallClock, weekdayNames, weekdayOf } from './time'
 import type { Instant, PlainDate } from './time'
 
 export type Place = { timeZone: string; locale: string }
+export type Hours = { openHour: number; closeHour: number }
 
 const monthNames = [
   'January',
@@ -29,6 +30,14 @@ export function formatMinute(minute: number, locale: string): string {
   )
   return format.format(minute * 60_000).replace(/\s/g, '\u00a0')
 }
+
+export const formatHour = (hour: number, locale: string): string =>
+  hour === 24 ? 'midnight' : formatMinute(hour * 60, locale)
+
+export const formatHours = ({ openHour, closeHour }: Hours, { locale }: Place): string =>
+  closeHour - openHour === 24
+    ? 'all day'
+    : `${formatHour(openHour, locale)} to ${formatHour(closeHour, locale)}`
 
 export const formatTime = (instant: Instant, place: Place): string =>
   formatMinute(wallClock(instant, place.timeZone).minute, place.locale)

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react'
 
-import { Button } from '@/components/common/Button'
 import { FormChips, FormDate, FormField } from '@/components/common/FormField'
+import { FormScreen } from '@/components/common/FormScreen'
 import { Notice } from '@/components/common/Notice'
-import { Screen } from '@/components/common/Screen'
 import { Text } from '@/components/common/Text'
 import { doorOptions, WithDoors } from '@/components/doors/WithDoors'
 import { NotAllowed } from '@/components/keycards/NotAllowed'
@@ -41,11 +40,7 @@ function KeycardForm({ entryId, doors }: { entryId: string; doors: AccessPoint[]
     onDone: ({ id }) => replaceWith('Keycard', { id })
   })
   return (
-    <Screen
-      problem={form.problem}
-      footer={
-        <Button label="Issue keycard" busyLabel="Issuing…" busy={form.busy} onPress={form.submit} />
-      }>
+    <FormScreen form={form} action="Issue keycard" busyLabel="Issuing…">
       {holder && <Text variant="section">For {holder.name}</Text>}
       {isAway(view) && <Notice icon="time-outline" message="Times are building time." />}
       <FormChips form={form} name="weekdays" label="Days" multiple options={weekdays} />
@@ -77,7 +72,7 @@ function KeycardForm({ entryId, doors }: { entryId: string; doors: AccessPoint[]
         autoCapitalize="characters"
         autoCorrect={false}
       />
-    </Screen>
+    </FormScreen>
   )
 }
 

@@ -1,12 +1,11 @@
 import { useState } from 'react'
 import type { ReactElement } from 'react'
 
-import { Button } from '@/components/common/Button'
 import { FormChips, FormField, useBinding } from '@/components/common/FormField'
+import { FormScreen } from '@/components/common/FormScreen'
 import { MomentField, momentIn, toMoment } from '@/components/common/MomentField'
 import { Notice } from '@/components/common/Notice'
 import { SwitchRow } from '@/components/common/Row'
-import { Screen } from '@/components/common/Screen'
 import { doorOptions, WithDoors } from '@/components/doors/WithDoors'
 import { ContactButton } from '@/components/passes/ContactButton'
 import type { AccessPoint } from '@/domain/contracts/doors'
@@ -61,11 +60,7 @@ function PassForm({ doors }: { doors: AccessPoint[] }): ReactElement {
   }
 
   return (
-    <Screen
-      problem={form.problem}
-      footer={
-        <Button label="Make pass" busyLabel="Making…" busy={form.busy} onPress={form.submit} />
-      }>
+    <FormScreen form={form} action="Make pass" busyLabel="Making…">
       <FormField
         form={form}
         name="guestName"
@@ -98,7 +93,7 @@ function PassForm({ doors }: { doors: AccessPoint[] }): ReactElement {
         value={singleEntry.value}
         onChange={singleEntry.onChange}
       />
-    </Screen>
+    </FormScreen>
   )
 }
 

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react'
 
-import { Button } from '@/components/common/Button'
 import { FormField } from '@/components/common/FormField'
-import { Screen } from '@/components/common/Screen'
+import { FormScreen } from '@/components/common/FormScreen'
 import { threadInput } from '@/domain/contracts/community'
 import { startThread } from '@/hooks/community'
 import { useSubmit } from '@/hooks/forms'
@@ -16,9 +15,7 @@ export function NewForumThreadScreen(): ReactElement {
     onDone: goBack
   })
   return (
-    <Screen
-      problem={form.problem}
-      footer={<Button label="Post" busyLabel="Posting…" busy={form.busy} onPress={form.submit} />}>
+    <FormScreen form={form} action="Post" busyLabel="Posting…">
       <FormField form={form} name="title" label="Title" />
       <FormField
         form={form}
@@ -27,6 +24,6 @@ export function NewForumThreadScreen(): ReactElement {
         hint="Everyone who lives or works here sees it, with your name."
         multiline
       />
-    </Screen>
+    </FormScreen>
   )
 }

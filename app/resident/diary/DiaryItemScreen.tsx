@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react'
 
-import { Button } from '@/components/common/Button'
-import { EmptyState } from '@/components/common/EmptyState'
+import { DeadEnd } from '@/components/common/DeadEnd'
 import { Loaded } from '@/components/common/ReadState'
 import { Screen } from '@/components/common/Screen'
 import { DiaryDetail } from '@/components/diary/DiaryDetail'
 import { useViewpoint } from '@/hooks/clock'
 import { useDiaryItem } from '@/hooks/home'
 import { hasCode } from '@/lib/api/errors'
-import { goBack } from '@/lib/navigation'
 import type { ScreenProps } from '@/lib/navigation'
 
 export function DiaryItemScreen({ route: { params } }: ScreenProps<'DiaryItem'>): ReactElement {
@@ -17,12 +15,11 @@ export function DiaryItemScreen({ route: { params } }: ScreenProps<'DiaryItem'>)
   return (
     <Screen onRefresh={read.refetch}>
       {hasCode(read.error, 'not_found') ? (
-        <EmptyState
-          icon="calendar-clear-outline"
+        <DeadEnd
+          kind="missing"
           title="No longer in your diary"
-          detail="It was removed, or it belongs to another account.">
-          <Button label="Go back" look="secondary" onPress={goBack} />
-        </EmptyState>
+          detail="It was removed, or it belongs to another account."
+        />
       ) : (
         <Loaded read={read}>{(item) => <DiaryDetail item={item} view={view} />}</Loaded>
       )}

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react'
 
-import { Button } from '@/components/common/Button'
 import { FormDate, FormField } from '@/components/common/FormField'
-import { Screen } from '@/components/common/Screen'
+import { FormScreen } from '@/components/common/FormScreen'
 import { conciergeInput } from '@/domain/contracts/concierge'
 import { DESK } from '@/domain/rules/messages'
 import { addDays } from '@/domain/rules/time'
@@ -34,16 +33,7 @@ export function AskConciergeScreen({ route }: ScreenProps<'AskConcierge'>): Reac
     }
   })
   return (
-    <Screen
-      problem={form.problem}
-      footer={
-        <Button
-          label="Ask the concierge"
-          busyLabel="Sending…"
-          busy={form.busy}
-          onPress={form.submit}
-        />
-      }>
+    <FormScreen form={form} action="Ask the concierge" busyLabel="Sending…">
       <FormField
         form={form}
         name="title"
@@ -65,6 +55,6 @@ export function AskConciergeScreen({ route }: ScreenProps<'AskConcierge'>): Reac
         placeholder="How many people, a budget…"
         multiline
       />
-    </Screen>
+    </FormScreen>
   )
 }

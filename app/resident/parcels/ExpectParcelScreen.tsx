@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react'
 
-import { Button } from '@/components/common/Button'
 import { FormChips, FormDate, FormField } from '@/components/common/FormField'
-import { Screen } from '@/components/common/Screen'
+import { FormScreen } from '@/components/common/FormScreen'
 import { expectedParcelInput } from '@/domain/contracts/parcels'
 import { handlingLabels, parcelHandlings } from '@/domain/contracts/vocabulary'
 import { useViewpoint } from '@/hooks/clock'
@@ -21,11 +20,7 @@ export function ExpectParcelScreen(): ReactElement {
     onDone: () => goBackTo('Parcels', { list: 'expected' })
   })
   return (
-    <Screen
-      problem={form.problem}
-      footer={
-        <Button label="Tell the desk" busyLabel="Sending…" busy={form.busy} onPress={form.submit} />
-      }>
+    <FormScreen form={form} action="Tell the desk" busyLabel="Sending…">
       <FormField
         form={form}
         name="carrier"
@@ -37,6 +32,6 @@ export function ExpectParcelScreen(): ReactElement {
       <FormDate form={form} name="expectedOn" label="Expected on" min={today} />
       <FormChips form={form} name="handling" label="When it arrives" options={handlings} />
       <FormField form={form} name="instructions" label="Instructions (optional)" multiline />
-    </Screen>
+    </FormScreen>
   )
 }

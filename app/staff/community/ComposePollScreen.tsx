@@ -4,11 +4,10 @@ import { View } from 'react-native'
 
 import { useWatch } from 'react-hook-form'
 
-import { Button } from '@/components/common/Button'
 import { Chip } from '@/components/common/Chip'
 import { FormChips, FormField, useBinding } from '@/components/common/FormField'
+import { FormScreen } from '@/components/common/FormScreen'
 import { MomentField, momentIn, toMoment } from '@/components/common/MomentField'
-import { Screen } from '@/components/common/Screen'
 import { pollInput } from '@/domain/contracts/community'
 import { MAX_OPTIONS, MIN_OPTIONS } from '@/domain/rules/polls'
 import { addDays, instantAt } from '@/domain/rules/time'
@@ -38,16 +37,7 @@ export function ComposePollScreen(): ReactElement {
   const closing = useBinding({ form, name: 'closesAt' })
   const options = useWatch({ control: form.control, name: 'options' })
   return (
-    <Screen
-      problem={form.problem}
-      footer={
-        <Button
-          label="Open poll and notify"
-          busyLabel="Opening…"
-          busy={form.busy}
-          onPress={form.submit}
-        />
-      }>
+    <FormScreen form={form} action="Open poll and notify" busyLabel="Opening…">
       <FormField form={form} name="question" label="Question" multiline />
       {options.map((_, index) => (
         <FormField
@@ -70,6 +60,6 @@ export function ComposePollScreen(): ReactElement {
       </View>
       <FormChips form={form} name="tenantsMayVote" label="Who may vote" options={voters} />
       <MomentField label="Closing" min={today} {...closing} />
-    </Screen>
+    </FormScreen>
   )
 }

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react'
 
-import { Button } from '@/components/common/Button'
 import { FormChips, FormField } from '@/components/common/FormField'
-import { Screen } from '@/components/common/Screen'
+import { FormScreen } from '@/components/common/FormScreen'
 import { updateInput, updateTopics } from '@/domain/contracts/community'
 import { sentenceCase } from '@/domain/rules/wording'
 import { publishUpdate } from '@/hooks/community'
@@ -19,16 +18,7 @@ export function ComposeUpdateScreen(): ReactElement {
     onDone: ({ id }) => replaceWith('CommunityUpdate', { id })
   })
   return (
-    <Screen
-      problem={form.problem}
-      footer={
-        <Button
-          label="Publish and notify"
-          busyLabel="Publishing…"
-          busy={form.busy}
-          onPress={form.submit}
-        />
-      }>
+    <FormScreen form={form} action="Publish and notify" busyLabel="Publishing…">
       <FormChips form={form} name="topic" label="Kind" options={topics} />
       <FormField form={form} name="title" label="Title" />
       <FormField
@@ -39,6 +29,6 @@ export function ComposeUpdateScreen(): ReactElement {
         multiline
         style={{ minHeight: 220 }}
       />
-    </Screen>
+    </FormScreen>
   )
 }

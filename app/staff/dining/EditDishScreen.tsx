@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { Button } from '@/components/common/Button'
 import { FormAmount } from '@/components/common/FormAmount'
 import { FormChips, FormField } from '@/components/common/FormField'
-import { Screen } from '@/components/common/Screen'
+import { FormScreen } from '@/components/common/FormScreen'
 import { retireDish } from '@/components/dining/retire'
 import { Editing } from '@/components/manage/Editing'
 import { dishInput } from '@/domain/contracts/venues'
@@ -25,9 +25,7 @@ function DishForm({ venueId, dish }: { venueId: string; dish?: Dish }): ReactEle
     onDone: () => goBackTo('ManageMenu', { id: venueId })
   })
   return (
-    <Screen
-      problem={form.problem}
-      footer={<Button label="Save" busyLabel="Saving…" busy={form.busy} onPress={form.submit} />}>
+    <FormScreen form={form}>
       <FormField form={form} name="name" label="Name" />
       <FormField form={form} name="description" label="Description (optional)" />
       <FormField
@@ -54,7 +52,7 @@ function DishForm({ venueId, dish }: { venueId: string; dish?: Dish }): ReactEle
             onPress={() => setDishActive(dish.id, true)}
           />
         ))}
-    </Screen>
+    </FormScreen>
   )
 }
 

@@ -5,7 +5,7 @@ import { View } from 'react-native'
 import { Button } from '@/components/common/Button'
 import { FormAmount } from '@/components/common/FormAmount'
 import { FormField } from '@/components/common/FormField'
-import { Screen } from '@/components/common/Screen'
+import { FormScreen } from '@/components/common/FormScreen'
 import { retireVenue } from '@/components/dining/retire'
 import { Editing } from '@/components/manage/Editing'
 import { FormHour } from '@/components/manage/FormInputs'
@@ -26,9 +26,7 @@ function VenueForm({ venue }: { venue?: Venue }): ReactElement {
     onDone: ({ id }) => goBackTo('ManageMenu', { id })
   })
   return (
-    <Screen
-      problem={form.problem}
-      footer={<Button label="Save" busyLabel="Saving…" busy={form.busy} onPress={form.submit} />}>
+    <FormScreen form={form}>
       <FormField form={form} name="name" label="Name" autoCapitalize="words" />
       <FormField form={form} name="description" label="Description (optional)" />
       <View>
@@ -46,7 +44,7 @@ function VenueForm({ venue }: { venue?: Venue }): ReactElement {
             onPress={() => setVenueActive(venue.id, true)}
           />
         ))}
-    </Screen>
+    </FormScreen>
   )
 }
 

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react'
 
 import { useWatch } from 'react-hook-form'
 
-import { Button } from '@/components/common/Button'
 import { FormChips, FormField } from '@/components/common/FormField'
-import { Screen } from '@/components/common/Screen'
+import { FormScreen } from '@/components/common/FormScreen'
 import { Text } from '@/components/common/Text'
 import { floorKeypad, typedFloor } from '@/components/doors/floorInput'
 import { elevatorInput } from '@/domain/contracts/doors'
@@ -33,11 +32,7 @@ export function AddElevatorScreen(): ReactElement {
   }).map((typed) => typedFloor.safeParse(typed).data)
   const floors = lowest === undefined || highest === undefined ? [] : floorsFrom(lowest, highest)
   return (
-    <Screen
-      problem={form.problem}
-      footer={
-        <Button label="Add floors" busyLabel="Adding…" busy={form.busy} onPress={form.submit} />
-      }>
+    <FormScreen form={form} action="Add floors" busyLabel="Adding…">
       <Text tone="muted">
         Each resident gets a button for their own floor, and for the common floors.
       </Text>
@@ -53,6 +48,6 @@ export function AddElevatorScreen(): ReactElement {
           options={floors.map((value) => ({ value, label: `Floor ${value}` }))}
         />
       )}
-    </Screen>
+    </FormScreen>
   )
 }

@@ -5,8 +5,8 @@ import { z } from 'zod'
 import { Button } from '@/components/common/Button'
 import { Facts } from '@/components/common/Facts'
 import { FormChips, FormField, useBinding } from '@/components/common/FormField'
+import { FormScreen } from '@/components/common/FormScreen'
 import { SwitchRow } from '@/components/common/Row'
-import { Screen } from '@/components/common/Screen'
 import { floorKeypad, typedFloor } from '@/components/doors/floorInput'
 import { EditingListed } from '@/components/manage/Editing'
 import { accessPointInput } from '@/domain/contracts/doors'
@@ -54,9 +54,7 @@ function DoorForm({ door }: { door?: ManagedAccessPoint }): ReactElement {
   })
   const forGuests = useBinding({ form, name: 'forGuests' })
   return (
-    <Screen
-      problem={form.problem}
-      footer={<Button label="Save" busyLabel="Saving…" busy={form.busy} onPress={form.submit} />}>
+    <FormScreen form={form}>
       <FormField form={form} name="name" label="Name" icon="key-outline" placeholder="Front gate" />
       <FormChips form={form} name="kind" label="Kind" options={kinds} />
       <FormChips form={form} name="common" label="Who may open it" options={audiences} />
@@ -80,7 +78,7 @@ function DoorForm({ door }: { door?: ManagedAccessPoint }): ReactElement {
       {door?.active === false && (
         <Button label="Bring it back" look="secondary" onPress={() => setDoorActive(door, true)} />
       )}
-    </Screen>
+    </FormScreen>
   )
 }
 

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react'
 
-import { Button } from '@/components/common/Button'
 import { FormChips, FormField } from '@/components/common/FormField'
+import { FormScreen } from '@/components/common/FormScreen'
 import { Notice } from '@/components/common/Notice'
-import { Screen } from '@/components/common/Screen'
 import { doorOptions, WithDoors } from '@/components/doors/WithDoors'
 import { NotConnectedNotice } from '@/components/gate/NotConnectedNotice'
 import type { AccessPoint } from '@/domain/contracts/doors'
@@ -18,16 +17,7 @@ function PairingForm({ doors }: { doors: AccessPoint[] }): ReactElement {
     send: becomeGate
   })
   return (
-    <Screen
-      problem={form.problem}
-      footer={
-        <Button
-          label="Turn this device into a gate"
-          busyLabel="Pairing…"
-          busy={form.busy}
-          onPress={form.submit}
-        />
-      }>
+    <FormScreen form={form} action="Turn this device into a gate" busyLabel="Pairing…">
       <NotConnectedNotice />
       <Notice message="This signs you out here. The device can then only scan codes and open its door, until you unpair it from another device." />
       <FormField
@@ -43,7 +33,7 @@ function PairingForm({ doors }: { doors: AccessPoint[] }): ReactElement {
         label="The door that it opens"
         options={doorOptions(doors)}
       />
-    </Screen>
+    </FormScreen>
   )
 }
 

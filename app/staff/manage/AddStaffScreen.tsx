@@ -1,15 +1,18 @@
 import type { ReactElement } from 'react'
 
-import { Button } from '@/components/common/Button'
+import { contactField } from '@/components/auth/contactField'
 import { FormField } from '@/components/common/FormField'
-import { Screen } from '@/components/common/Screen'
+import { FormScreen } from '@/components/common/FormScreen'
 import { FormSwitch } from '@/components/manage/FormInputs'
 import { staffInput } from '@/domain/contracts/manage'
+import { sentenceCase } from '@/domain/rules/wording'
+import { useOnlyChannel } from '@/hooks/codeChannels'
 import { useSubmit } from '@/hooks/forms'
 import { addStaff } from '@/hooks/manage'
 import { goBack } from '@/lib/navigation'
 
 export function AddStaffScreen(): ReactElement {
+  const { noun, ...keypad } = contactField(useOnlyChannel())
   const form = useSubmit({
     schema: staffInput,
     defaults: { name: '', contact: '', canManage: false },
@@ -17,9 +20,7 @@ export function AddStaffScreen(): ReactElement {
     onDone: goBack
   })
   return (
-    <Screen
-      problem={form.problem}
-      footer={<Button label="Save" busyLabel="Saving…" busy={form.busy} onPress={form.submit} />}>
+    <FormScreen form={form}>
       <FormField
         form={form}
         name="name"
@@ -30,10 +31,9 @@ export function AddStaffScreen(): ReactElement {
       <FormField
         form={form}
         name="contact"
-        label="Email or phone"
-        icon="mail-outline"
+        label={sentenceCase(noun)}
+        {...keypad}
         hint="They sign in to this app with it."
-        keyboardType="email-address"
         autoCapitalize="none"
         autoCorrect={false}
       />
@@ -43,6 +43,6 @@ export function AddStaffScreen(): ReactElement {
         label="Manager"
         detail="Can change the catalog, staff and households."
       />
-    </Screen>
+    </FormScreen>
   )
 }

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react'
 
-import { Button } from '@/components/common/Button'
 import { FormField } from '@/components/common/FormField'
-import { Screen } from '@/components/common/Screen'
+import { FormScreen } from '@/components/common/FormScreen'
 import { Editing } from '@/components/manage/Editing'
 import { FormWholeNumber } from '@/components/manage/FormInputs'
 import { unitInput } from '@/domain/contracts/manage'
@@ -24,9 +23,7 @@ function UnitForm({ unit }: { unit?: UnitDetail }): ReactElement {
     }
   })
   return (
-    <Screen
-      problem={form.problem}
-      footer={<Button label="Save" busyLabel="Saving…" busy={form.busy} onPress={form.submit} />}>
+    <FormScreen form={form}>
       <FormField
         form={form}
         name="number"
@@ -42,7 +39,7 @@ function UnitForm({ unit }: { unit?: UnitDetail }): ReactElement {
         hint="Its residents can send the elevator here."
         keyboardType="numbers-and-punctuation"
       />
-    </Screen>
+    </FormScreen>
   )
 }
 

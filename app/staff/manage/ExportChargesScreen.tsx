@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react'
 
-import { Button } from '@/components/common/Button'
 import { FormDate } from '@/components/common/FormField'
-import { Screen } from '@/components/common/Screen'
+import { FormScreen } from '@/components/common/FormScreen'
 import { Text } from '@/components/common/Text'
 import { chargePeriod } from '@/domain/contracts/manage'
 import { useViewpoint } from '@/hooks/clock'
@@ -17,23 +16,13 @@ export function ExportChargesScreen(): ReactElement {
     send: exportCharges
   })
   return (
-    <Screen
-      problem={form.problem}
-      footer={
-        <Button
-          label="Save as CSV"
-          busyLabel="Exporting…"
-          icon="download-outline"
-          busy={form.busy}
-          onPress={form.submit}
-        />
-      }>
+    <FormScreen form={form} action="Save as CSV" busyLabel="Exporting…" icon="download-outline">
       <Text tone="muted">
         One row for each service, catering order and meal charged to a household, including
         households that have moved out.
       </Text>
       <FormDate form={form} name="from" label="First day" />
       <FormDate form={form} name="to" label="Last day" />
-    </Screen>
+    </FormScreen>
   )
 }

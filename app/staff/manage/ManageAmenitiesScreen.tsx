@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react'
 
+import { formatLength } from '@/components/booking/wording'
 import { CatalogList } from '@/components/manage/CatalogList'
 import { countOf } from '@/domain/rules/wording'
 import { useAllAmenities } from '@/hooks/manageCatalog'
@@ -12,7 +13,7 @@ export function ManageAmenitiesScreen(): ReactElement {
       addLabel="Add an amenity"
       whenEmpty="Add a meeting room, the loading dock or a cinema."
       detailOf={({ type, capacity, slotMin }) =>
-        type === 'cinema' ? countOf(capacity, 'seat') : `${slotMin} min`
+        type === 'cinema' ? countOf(capacity, 'seat') : formatLength(slotMin)
       }
     />
   )
