@@ -12,6 +12,12 @@
   content-visibility: hidden;
 }
 
+/* Tailwind's reset outranks placeholderTextColor, with a grey too pale to read. */
+input::placeholder,
+textarea::placeholder {
+  color: theme('colors.muted');
+}
+
 /* Its box keeps the space while the font loads. */
 .glyph {
   display: block;

@@ -50,6 +50,9 @@ test.describe('in a building that sends codes only by email', () => {
     await expect(button(tenant, /tenant@example.com/)).toBeVisible()
     await expect(text(tenant, 'Add a phone')).toBeHidden()
 
+    const desk = await phones.open('desk', '/manage/staff/new')
+    await expect(desk.getByLabel('Email', { exact: true })).toBeVisible()
+
     const host = await phones.open('resident', '/household?tab=kid')
     await button(host, /Iris Castellan/).click()
     await button(host, 'Invite as a member').click()

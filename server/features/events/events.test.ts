@@ -218,6 +218,18 @@ describe('recommendations', () => {
     expect(await suggested()).toHaveLength(1)
   })
 
+  test('history follows an event into a title and out of it', async () => {
+    await attendOnce()
+    const event = await add({ title: 'Trivia' })
+    const isFromHistoryAs = async (title) => {
+      await desk.put(`/events/${event.id}`, { ...quiz, title })
+      const { recommendations } = await me.get('/home')
+      return recommendations.some(({ refId, basis }) => refId === event.id && basis === 'history')
+    }
+    expect(await isFromHistoryAs('Quiz night')).toBe(true)
+    expect(await isFromHistoryAs('Trivia')).toBe(false)
+  })
+
   test.each([
     ['full', (event) => book(tenant, event, 3)],
     ['booked', (event) => book(me, event)],
