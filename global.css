@@ -4,12 +4,11 @@
 
 /* The stack hides a covered screen with display: none, which would make its list forget its place,
    and a covered tab is only put behind, where the keyboard would still reach it.
-   Without content-visibility, hiding either would restyle everything in it. */
+   content-visibility would be quicker, but with it Chromium can leave an uncovered screen blank. */
 [aria-hidden='true'][style*='display: none'],
 [style*='z-index: -1'] > [aria-hidden='true'] {
   display: flex !important;
   visibility: hidden;
-  content-visibility: hidden;
 }
 
 /* Tailwind's reset outranks placeholderTextColor, with a grey too pale to read. */
