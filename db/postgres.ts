@@ -59,7 +59,8 @@ export function openPostgres(connectionString: string): Database {
     connectionString,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
-    options: '-c timezone=UTC -c jit=off'
+    // A building's data fits in memory, where an index is as cheap to read as a table.
+    options: '-c timezone=UTC -c jit=off -c random_page_cost=1.1'
   }
   const pool = new pg.Pool({
     ...config,

@@ -15,7 +15,7 @@ import { linkTo } from './subject'
 import type { Subject } from './subject'
 
 export { reminderTime, sendReminders } from './reminders'
-export { changeFields, diarySource, viewer } from './source'
+export { changeFields, diarySource, readForViewer, viewer } from './source'
 export { linkTo }
 
 /** Refreshes the user's Home on every device, and the staff queue. */

@@ -1,25 +1,41 @@
 import { sql } from 'drizzle-orm'
 import type { SQL, SQLWrapper } from 'drizzle-orm'
 
+import { asked, batched } from '@/db/batch'
 import { diaryChanges } from '@/db/schema/home'
 import { jsonRow, literal, prepared, selectList } from '@/db/sql'
 import type { DiaryItemBase } from '@/domain/contracts/diaryItem'
 import type { PageQuery } from '@/domain/contracts/fields'
+import { dateIn, instantAt } from '@/domain/rules/time'
+import type { Instant } from '@/domain/rules/time'
 import type { ActorContext, Context } from '@/server/core/context'
 import { paging } from '@/server/core/paging'
 import type { Page } from '@/server/core/paging'
 import { found } from '@/server/core/refusal'
 
-// Hidden in a subquery: if PostgreSQL saw the value, it would plan Home afresh on every request.
-const moment = (name: string): SQL => sql`(select ${sql.placeholder(name)}::timestamptz)`
+type Viewer = { userId: string | null; householdId: string; now: Instant; dayStart: Instant }
 
 /** The values that `owned` and `listed` can use. */
 export const viewer = {
-  userId: sql`${sql.placeholder('userId')}::uuid`,
-  householdId: sql`${sql.placeholder('householdId')}::uuid`,
-  now: moment('now'),
+  userId: asked('userId'),
+  householdId: asked('householdId'),
+  now: asked('now'),
   /** The building's last midnight. */
-  dayStart: moment('dayStart')
+  dayStart: asked('dayStart')
+}
+
+const oneViewer = sql`(select ${sql.placeholder('userId')}::uuid as "userId", ${sql.placeholder('householdId')}::uuid as "householdId") asked`
+
+/** Reads a select list that uses `viewer`. */
+export function readForViewer<Row>(
+  selectList: SQL
+): (ctx: Context, who: Pick<Viewer, 'userId' | 'householdId'>) => Promise<Row> {
+  const read = batched<Viewer, Row>(
+    { userId: 'uuid', householdId: 'uuid', now: 'timestamptz', dayStart: 'timestamptz' },
+    selectList
+  )
+  return ({ db, now, building: { timeZone } }, { userId, householdId }) =>
+    read(db, { userId, householdId, now, dayStart: instantAt(dateIn(now, timeZone), 0, timeZone) })
 }
 
 export const changeFields = {
@@ -72,7 +88,7 @@ export function diarySource<Item extends DiaryItemBase>({
   const select = sql`select ${selectList(fields)} from ${from}`
   const byId = prepared<Item>(sql`${select} where ${id} = ${sql.placeholder('id')}`)
   const ownById = prepared<Item>(
-    sql`${select} where ${id} = ${sql.placeholder('id')} and (${owned})`
+    sql`${select}, ${oneViewer} where ${id} = ${sql.placeholder('id')} and (${owned})`
   )
   const rowsOf = async (ctx: Context, rest: SQL): Promise<Item[]> =>
     (await ctx.db.execute(sql`${select} ${rest}`)).rows as Item[]

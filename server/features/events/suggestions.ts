@@ -5,7 +5,6 @@ import { eventBookings, events } from '@/db/schema/events'
 import { eventIcons } from '@/domain/rules/events'
 import { addMinutes, MINUTES_PER_DAY } from '@/domain/rules/time'
 import type { Context } from '@/server/core/context'
-import { viewer } from '@/server/features/diary/service'
 import { rescoreMany } from '@/server/features/recommendations/service'
 import type { SuggestionSource } from '@/server/features/recommendations/service'
 
@@ -24,7 +23,8 @@ export const eventSuggestions: SuggestionSource = {
     join ${events} offered on lower(offered.title) = lower(attended.title) and offered.current
     cross join lateral (select case when offered.id = attended.id then booking.created_at else attended.start end as start) used
     where booking.status = 'confirmed'`,
-  stamp: sql`select sum(${events.version}) from ${events} where ${events.end} > ${viewer.dayStart}`,
+  // Not a sum of versions, which one event's end and another's booking could leave unchanged.
+  stamp: sql`select md5(string_agg(${events.id} || ':' || ${events.version}, ',')) from ${events} where ${events.current}`,
   async catalog(ctx) {
     const soonestOfEach = await ctx.db
       .selectDistinctOn([sameTitle])

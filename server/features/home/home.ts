@@ -3,12 +3,11 @@ import { sql } from 'drizzle-orm'
 import { diaryChanges, recommendations } from '@/db/schema/home'
 import { notifications } from '@/db/schema/notifications'
 import { householdEntries } from '@/db/schema/people'
-import { jsonRows, only, prepared } from '@/db/sql'
+import { jsonRows } from '@/db/sql'
 import type { DiaryItem, DiaryKind, Home } from '@/domain/contracts/home'
 import { byStart } from '@/domain/rules/diary'
-import { dateIn, instantAt } from '@/domain/rules/time'
 import type { HouseholdContext } from '@/server/core/context'
-import { changeFields, viewer } from '@/server/features/diary/service'
+import { changeFields, readForViewer, viewer } from '@/server/features/diary/service'
 
 import { diarySources, listedItems, suggestionSources } from './sources'
 import { suggest } from './suggest'
@@ -21,7 +20,7 @@ type Row = Omit<Profile, 'items'> & {
 }
 
 // One statement gives one snapshot and one round trip, however many kinds there are.
-const readEverything = prepared<Row>(sql`select
+const readEverything = readForViewer<Row>(sql`
   ${listedItems} as items,
   json_build_array(${sql.join(
     suggestionSources.map((source) => sql`(${source.stamp})::text`),
@@ -50,15 +49,7 @@ const readEverything = prepared<Row>(sql`select
 export async function readHome(ctx: HouseholdContext): Promise<Home> {
   const { now, actor } = ctx
   const { timeZone } = ctx.building
-  const dayStart = instantAt(dateIn(now, timeZone), 0, timeZone)
-  const row = only(
-    await readEverything(ctx.db, {
-      userId: actor.id,
-      householdId: actor.householdId,
-      now,
-      dayStart
-    })
-  )
+  const row = await readEverything(ctx, { userId: actor.id, householdId: actor.householdId })
 
   const { items, changed, unread } = row
   for (const { kind, id, ...change } of changed) {

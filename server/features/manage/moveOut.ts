@@ -2,16 +2,16 @@ import { eq, sql } from 'drizzle-orm'
 
 import { units } from '@/db/schema/building'
 import { households } from '@/db/schema/people'
-import { only, prepared } from '@/db/sql'
+import { only } from '@/db/sql'
 import type { User } from '@/domain/contracts/auth'
 import type { DiaryItemBase } from '@/domain/contracts/diaryItem'
 import type { AffectedItem, MoveOutPreview } from '@/domain/contracts/manage'
 import { keepsAHead } from '@/domain/rules/moveOut'
-import { dateIn, dayRange } from '@/domain/rules/time'
 import { transaction } from '@/server/core/context'
 import type { Context } from '@/server/core/context'
 import { publish } from '@/server/core/events'
 import { enforce, found } from '@/server/core/refusal'
+import { readForViewer } from '@/server/features/diary/service'
 import { listedItems } from '@/server/features/home/sources'
 import {
   endHousehold,
@@ -21,10 +21,9 @@ import {
 
 import { peopleOf } from './units'
 
-// With a null id, PostgreSQL would plan the diary afresh on every call.
-const NOBODY = { id: '00000000-0000-0000-0000-000000000000', name: '' }
+const NOBODY = { id: null, name: '' }
 
-const diaryOf = prepared<{ listed: DiaryItemBase[] }>(sql`select ${listedItems} as listed`)
+const diaryOf = readForViewer<{ listed: DiaryItemBase[] }>(sql`${listedItems} as listed`)
 
 /** What is still ahead in these people's diaries, by id. */
 async function itemsAhead(
@@ -32,22 +31,18 @@ async function itemsAhead(
   householdId: string,
   people: User[]
 ): Promise<Map<string, AffectedItem>> {
-  const {
-    now,
-    building: { timeZone }
-  } = ctx
-  const dayStart = dayRange(dateIn(now, timeZone), timeZone).start
   const items = new Map<string, AffectedItem>()
   // Nobody's diary comes first, which gives what belongs to the household as a whole.
   const diaries = await Promise.all(
     [NOBODY, ...people].map(async ({ id: userId, name: who }) => ({
       who,
-      ...only(await diaryOf(ctx.db, { userId, householdId, now, dayStart }))
+      ...(await diaryOf(ctx, { userId, householdId }))
     }))
   )
   for (const { who, listed } of diaries) {
     for (const item of listed) {
-      const isAhead = item.status !== 'cancelled' && (item.open || (item.end ?? item.start) > now)
+      const isAhead =
+        item.status !== 'cancelled' && (item.open || (item.end ?? item.start) > ctx.now)
       if (isAhead && !items.has(item.id)) items.set(item.id, { ...item, who })
     }
   }
