@@ -1,6 +1,5 @@
 import {
   addDays,
-  daysBetween,
   MINUTES_PER_DAY,
   minutesBetween,
   wallClock,
@@ -111,9 +110,8 @@ export function historyReason(
   today: PlainDate
 ): string {
   const weekdays = `${weekdayNames[history.habit.weekday]}s`
-  const recent = new Set(
-    history.habitDates.filter((date) => date <= today && daysBetween(date, today) < HABIT_WEEKS * 7)
-  )
+  const since = addDays(today, -HABIT_WEEKS * 7)
+  const recent = new Set(history.habitDates.filter((date) => date > since && date <= today))
   if (recent.size > HABIT_WEEKS / 2) return `You ${verb.present} it most ${weekdays}`
   if (history.habitDates.length >= 3 && history.habitDates.length > history.frequency / 2)
     return `You usually ${verb.present} it for ${weekdays}`
