@@ -49,6 +49,7 @@ const config: ExpoConfig = {
   scheme: 'concierge',
   version: '0.1.0',
   orientation: 'portrait',
+  // Android follows this only with expo-system-ui installed.
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
   ios: {
